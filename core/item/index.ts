@@ -1,0 +1,4 @@
+export * from "./fields";
+export * from "./series";
+export * from "./tags";
+export * from "./types";

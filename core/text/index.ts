@@ -1,0 +1,2 @@
+export * from "./caseless";
+export * from "./language";
