@@ -1,0 +1,3 @@
+export { upcEAsGtin, withCheckDigit } from "./checkDigits";
+export * from "./meaning";
+export * from "./readCode";
