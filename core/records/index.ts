@@ -4,13 +4,21 @@ import { itemFieldsSchema } from "../item";
 /** Milliseconds since 1970, up to the end of the year 9999. */
 const instant = z.int().min(0).max(253_402_300_799_999);
 
+/** Lower case, so that a phone and PostgreSQL agree on which ids are equal. */
+export const recordIdSchema = z.uuid().lowercase();
+
+/** More installs than will ever edit one record; it bounds a record's size. */
+const DEVICE_LIMIT = 500;
+
 export const stampsSchema = z.object({
-  id: z.uuid(),
+  id: recordIdSchema,
   createdAt: instant,
   updatedAt: instant,
   deletedAt: instant.nullable(),
   /** For each device, the `updatedAt` of its last edit in this record's history. */
-  edits: z.record(z.string().max(40), instant),
+  edits: z
+    .record(z.string().max(40), instant)
+    .refine((edits) => Object.keys(edits).length <= DEVICE_LIMIT),
 });
 export type Stamps = z.infer<typeof stampsSchema>;
 
@@ -23,8 +31,8 @@ export const photoSchema = stampsSchema.extend({
   itemId: z.uuid(),
   width: z.int().positive(),
   height: z.int().positive(),
-  /** Set once the server holds the file. */
-  remoteKey: z.uuid().nullable(),
+  /** The photo's id, once the server holds the file. */
+  remoteKey: recordIdSchema.nullable(),
 });
 export type Photo = z.infer<typeof photoSchema>;
 

@@ -1,0 +1,4 @@
+export * from "./jpeg";
+export * from "./merge";
+export * from "./versions";
+export * from "./wire";

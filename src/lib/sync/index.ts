@@ -1,0 +1,1 @@
+export { protectImported } from "./imported";
