@@ -1,0 +1,47 @@
+import { comicAddOn, withCheckDigit, type Code } from "@rafta/core/codes";
+import { makerOf } from "@rafta/core/item";
+import {
+  distinct,
+  seriesName,
+  unanimous,
+  type Evidence,
+  type Shelf,
+} from "./evidence";
+import { inferMaker } from "./makers";
+
+/**
+ * The eleven UPC digits that name a comic's series. Newsstand comics printed no
+ * check digit, so people type, and other apps export, those eleven and the add-on.
+ */
+export function seriesDigits({ kind, gtin13, code }: Code): string | null {
+  if (kind === "upc") return gtin13.slice(1, 12);
+  const lacksCheckDigit =
+    kind === "invalid" && /^[0-8]\d{10}(\d\d|\d{5})?$/.test(code);
+  return lacksCheckDigit ? code.slice(0, 11) : null;
+}
+
+export function comicEvidence(
+  shelf: Shelf,
+  digits: string,
+  code: string,
+): Evidence {
+  const gtin13 = withCheckDigit(`0${digits}`);
+  const unchecked = shelf.inProductRange(digits, `${digits}99999`);
+  const issues = [
+    ...shelf.withProduct(gtin13),
+    ...unchecked.slice(0, unchecked.length),
+  ].filter((item) => item.type === "comic");
+  const names = issues.map(seriesName);
+  const addOn = comicAddOn(code);
+  return {
+    sure: {
+      series: unanimous(names),
+      number: addOn?.isCertain ? addOn.issue : null,
+      // An imprint shares its parent's prefix, so the series knows better.
+      maker:
+        unanimous(issues.map(makerOf)) ?? inferMaker(shelf, gtin13, "comic"),
+    },
+    likelySeries: distinct(names),
+    likelyNumbers: addOn ? [addOn.issue] : [],
+  };
+}

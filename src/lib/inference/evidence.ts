@@ -1,0 +1,43 @@
+import { seriesOf } from "@rafta/core/item";
+import type { Item } from "@rafta/core/records";
+import { caseless } from "@rafta/core/text";
+import type { Archive } from "../archive/types";
+import type { Naming } from "../lookup";
+
+export type Shelf = Pick<Archive, "withProduct" | "inProductRange">;
+
+/** What one rule makes of a code. */
+export interface Evidence {
+  /** Right at least 99 times in 100 on real collections. */
+  sure: Naming;
+  likelySeries: string[];
+  likelyNumbers: string[];
+}
+
+export const seriesName = (item: Item) => seriesOf(item)?.name ?? null;
+
+function tally(values: readonly (string | null)[]) {
+  const counts = new Map<string, { value: string; count: number }>();
+  for (const value of values) {
+    if (value === null) continue;
+    const entry = counts.get(caseless(value)) ?? { value, count: 0 };
+    counts.set(caseless(value), { ...entry, count: entry.count + 1 });
+  }
+  return [...counts.values()].sort((a, b) => b.count - a.count);
+}
+
+/** Each value once, the most frequent first. */
+export function distinct(values: readonly (string | null)[]): string[] {
+  return tally(values).map(({ value }) => value);
+}
+
+export function unanimous(values: readonly (string | null)[]): string | null {
+  const [only = null, other] = distinct(values);
+  return other === undefined ? only : null;
+}
+
+export function majority(values: readonly (string | null)[]): string | null {
+  const [leader, ...rest] = tally(values);
+  const against = rest.reduce((sum, { count }) => sum + count, 0);
+  return leader && leader.count > against ? leader.value : null;
+}

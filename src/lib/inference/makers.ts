@@ -1,0 +1,45 @@
+import { makerPrefix } from "@rafta/core/codes";
+import { makerOf, TYPE_LAYOUTS, type ItemType } from "@rafta/core/item";
+import type { Item } from "@rafta/core/records";
+import type { Listing } from "../archive/types";
+import prefixesByMaker from "./makers.json";
+import { majority, type Shelf } from "./evidence";
+
+/** Enough to find a majority, at the same cost under a prefix of any size. */
+const SAMPLE_SIZE = 41;
+
+function sample(listing: Listing<Item>): Item[] {
+  if (listing.length <= SAMPLE_SIZE) return listing.slice(0, listing.length);
+  return Array.from({ length: SAMPLE_SIZE }, (_, step) => {
+    const index = Math.floor((step * listing.length) / SAMPLE_SIZE);
+    return listing.slice(index, index + 1);
+  }).flat();
+}
+
+function makerOnShelf(shelf: Shelf, gtin13: string, type: ItemType) {
+  const prefix = makerPrefix(gtin13);
+  if (!prefix) return null;
+  const items = shelf.inProductRange(
+    prefix.padEnd(13, "0"),
+    prefix.padEnd(13, "9"),
+  );
+  // Publishers are alike for comics and manga, but one toy maker has a brand for each type.
+  const isAlike = (item: Item) =>
+    TYPE_LAYOUTS[type].maker === "publisher"
+      ? TYPE_LAYOUTS[item.type].maker === "publisher"
+      : item.type === type;
+  return majority(sample(items).filter(isAlike).map(makerOf));
+}
+
+/** No prefix in the table starts with another, so the first match is the only one. */
+function knownMaker(gtin13: string): string | null {
+  const match = Object.entries(prefixesByMaker).find(([, prefixes]) =>
+    prefixes.some((prefix) => gtin13.startsWith(prefix)),
+  );
+  return match?.[0] ?? null;
+}
+
+/** The person's own spelling comes before the table's. */
+export function inferMaker(shelf: Shelf, gtin13: string, type: ItemType) {
+  return makerOnShelf(shelf, gtin13, type) ?? knownMaker(gtin13);
+}

@@ -1,0 +1,2 @@
+export * from "./fieldsFromLookup";
+export * from "./naming";
