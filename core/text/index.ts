@@ -1,2 +1,4 @@
 export * from "./caseless";
+export * from "./fold";
 export * from "./language";
+export * from "./sortKey";
