@@ -13,7 +13,9 @@ function modulesOf(code: string): number[] {
   const bcid = { 8: short, 12: "upca", 13: "ean13" }[main.length];
   if (!bcid) throw new Error(`${code} is no EAN or UPC`);
   const text = `${main} ${digits.slice(main.length)}`.trim();
-  const [{ sbs }] = bwip.raw({ bcid, text }) as [{ sbs: number[] }];
+  const [{ sbs }] = bwip.raw({ bcid, text, addongap: 9 }) as [
+    { sbs: number[] },
+  ];
   return sbs.flatMap((width, index) => Array(width).fill(1 - (index % 2)));
 }
 

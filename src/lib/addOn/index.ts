@@ -1,0 +1,2 @@
+export { readAddOn } from "./readAddOn";
+export type { Picture } from "./scanLine";
