@@ -1,4 +1,5 @@
 export * from "./fields";
+export * from "./sameCode";
 export * from "./series";
 export * from "./tags";
 export * from "./types";

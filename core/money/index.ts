@@ -1,0 +1,4 @@
+export * from "./amounts";
+export * from "./currencies";
+export * from "./format";
+export * from "./parse";

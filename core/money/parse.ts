@@ -1,0 +1,76 @@
+import { currencyOfSign } from "./currencies";
+
+export type DecimalMark = "." | ",";
+
+export type AmountProblem =
+  "notANumber" | "negative" | "tooManyDecimals" | "tooLarge";
+
+/** Blank text gives a null amount. The currency is null unless one was written. */
+export type ParsedAmount =
+  | { ok: true; amount: string | null; currency: string | null }
+  | { ok: false; problem: AmountProblem };
+
+interface AmountOptions {
+  /** Only settles "1.250" and "1,250". Anywhere else either mark is understood. */
+  decimalMark: DecimalMark;
+  /** The currency in use, which a shared sign such as "$" is taken to mean. */
+  currency?: string;
+}
+
+const LONGEST_TEXT = 40;
+const WHOLE_DIGITS = 9;
+const SIGN_FIGURE_SIGN = /^([^\d.,]*)([\d.,' ]+)([^\d.,]*)\.?$/;
+const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(\1\d{3})*$/;
+
+/** The digits on each side of the decimal mark, or null when the marks make no sense. */
+function splitFigure(figure: string, decimalMark: DecimalMark) {
+  const digitsOf = (text: string) => text.replace(/\D/g, "");
+  const [, groupMark, moreGroups] = GROUPED.exec(figure) ?? [];
+  if (groupMark && (groupMark !== decimalMark || moreGroups)) {
+    return { whole: digitsOf(figure), fraction: "" };
+  }
+  const [, whole = figure, mark, fraction = ""] =
+    /^(.*)([.,])(\d*)$/.exec(figure) ?? [];
+  const isSound =
+    /^\d*$/.test(whole) ||
+    (GROUPED.test(whole) && !whole.includes(mark ?? decimalMark));
+  return isSound && (whole || fraction)
+    ? { whole: digitsOf(whole), fraction }
+    : null;
+}
+
+/** Reads a price as people write it. It never rounds and never guesses. */
+export function parseAmount(
+  text: string,
+  { decimalMark, currency: inUse }: AmountOptions,
+): ParsedAmount {
+  // Japanese keyboards type full-width digits and signs.
+  const tidy = text
+    .replace(/[\uff00-\uffef]/g, (wide) => wide.normalize("NFKC"))
+    .replace(/\s/g, " ")
+    .replaceAll("’", "'")
+    .trim();
+  if (tidy === "") return { ok: true, amount: null, currency: null };
+  if (tidy.length > LONGEST_TEXT) return { ok: false, problem: "notANumber" };
+
+  const unsigned = tidy.replace(/^(\D*)[-−]/, "$1");
+  const [, before = "", figure = "", after = ""] =
+    SIGN_FIGURE_SIGN.exec(unsigned) ?? [];
+  const parts = splitFigure(figure.trim(), decimalMark);
+  // In "$20 CAD" the code says which dollar is meant.
+  const [last, first] = [after.trim(), before.trim()].filter(Boolean);
+  const currency = last ? currencyOfSign(last, inUse) : null;
+  const signsAgree = currency
+    ? !first || currencyOfSign(first, currency) === currency
+    : !last;
+  if (!parts || !signsAgree) return { ok: false, problem: "notANumber" };
+  if (unsigned !== tidy) return { ok: false, problem: "negative" };
+  if (parts.fraction.length > 2) {
+    return { ok: false, problem: "tooManyDecimals" };
+  }
+
+  const whole = parts.whole.replace(/^0+/, "") || "0";
+  if (whole.length > WHOLE_DIGITS) return { ok: false, problem: "tooLarge" };
+  const amount = `${whole}.${parts.fraction.padEnd(2, "0")}`;
+  return { ok: true, amount, currency };
+}

@@ -1,0 +1,3 @@
+export * from "./held";
+export * from "./next";
+export * from "./run";
