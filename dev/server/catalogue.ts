@@ -1,0 +1,3 @@
+import type { Database } from "../../server/database";
+
+export async function loadSampleCatalogue(_database: Database) {}

@@ -1,0 +1,42 @@
+import "../loadEnv";
+import cors from "@fastify/cors";
+import { buildServer } from "../../server/buildServer";
+import { migrateDatabase, openDatabase } from "../../server/database";
+import { serve } from "../../server/serve";
+import { loadSampleCatalogue } from "./catalogue";
+import { createDatabaseIfMissing, describeLocalFailure } from "./localDatabase";
+import { loadLogins } from "./logins";
+import { serveSampleFeeds } from "./news";
+import { devSettings } from "./settings";
+import { terminalMailer } from "./terminalMailer";
+
+try {
+  const feeds = await serveSampleFeeds();
+  const settings = devSettings(feeds.settings);
+  await createDatabaseIfMissing(settings.DATABASE_URL);
+  const database = openDatabase(settings.DATABASE_URL);
+  await migrateDatabase(database);
+  await loadLogins(database, settings);
+  await loadSampleCatalogue(database);
+
+  const services = {
+    settings,
+    database,
+    mailer: terminalMailer,
+    now: Date.now,
+    log: process.stdout,
+  };
+  const server = await buildServer(services);
+  // The web build is served from another port. Phones have no origin.
+  server.app.register(cors, {
+    origin: /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/,
+    methods: ["GET", "HEAD", "POST", "PUT", "DELETE"],
+    exposedHeaders: ["retry-after"],
+    maxAge: 3600,
+  });
+  server.app.addHook("onClose", () => feeds.close());
+  console.log(`Rafta's server is at ${await serve(server, services)}`);
+} catch (error) {
+  console.error(describeLocalFailure(error));
+  process.exit(1);
+}

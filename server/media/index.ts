@@ -1,0 +1,3 @@
+import type { Subject } from "../context";
+
+export const mediaRoutes: Subject = async () => {};

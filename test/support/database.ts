@@ -1,0 +1,38 @@
+import "../../dev/loadEnv";
+import { randomBytes } from "node:crypto";
+import {
+  createDatabase,
+  describeLocalFailure,
+  devDatabaseUrl,
+  runOnServer,
+  withDatabaseName,
+} from "../../dev/server/localDatabase";
+import { migrateDatabase, openDatabase } from "../../server/database";
+
+/** A throwaway database without tables, on the server at DATABASE_URL. */
+export async function createEmptyDatabase() {
+  const name = `rafta_test_${randomBytes(6).toString("hex")}`;
+  const url = withDatabaseName(devDatabaseUrl(), name);
+  await createDatabase(url).catch((error: unknown) => {
+    throw new Error(describeLocalFailure(error));
+  });
+  const drop = () => runOnServer(url, `drop database ${name} with (force)`);
+  return { name, url, drop };
+}
+
+/** A throwaway database, migrated and open. */
+export async function createTestDatabase() {
+  const empty = await createEmptyDatabase();
+  const database = openDatabase(empty.url);
+  await migrateDatabase(database);
+  return {
+    ...empty,
+    ...database,
+    async drop() {
+      await database.pool.end();
+      await empty.drop();
+    },
+  };
+}
+
+export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
