@@ -1,10 +1,13 @@
-import { seriesOf } from "@rafta/core/item";
-import type { Item } from "@rafta/core/records";
+import { seriesOf, type ItemFields } from "@rafta/core/item";
 import { caseless } from "@rafta/core/text";
-import type { Archive } from "../archive/types";
+import type { Listing } from "../archive/types";
 import type { Naming } from "../lookup";
 
-export type Shelf = Pick<Archive, "withProduct" | "inProductRange">;
+/** The reads that inference needs. An archive is one. */
+export interface Shelf {
+  withProduct(code: string): ItemFields[];
+  inProductRange(from: string, to: string): Listing<ItemFields>;
+}
 
 /** What one rule makes of a code. */
 export interface Evidence {
@@ -14,7 +17,7 @@ export interface Evidence {
   likelyNumbers: string[];
 }
 
-export const seriesName = (item: Item) => seriesOf(item)?.name ?? null;
+export const seriesName = (item: ItemFields) => seriesOf(item)?.name ?? null;
 
 function tally(values: readonly (string | null)[]) {
   const counts = new Map<string, { value: string; count: number }>();

@@ -1,1 +1,2 @@
+export type { Shelf } from "./evidence";
 export * from "./inferFromShelf";

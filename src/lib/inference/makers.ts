@@ -1,6 +1,10 @@
 import { makerPrefix } from "@rafta/core/codes";
-import { makerOf, TYPE_LAYOUTS, type ItemType } from "@rafta/core/item";
-import type { Item } from "@rafta/core/records";
+import {
+  makerOf,
+  TYPE_LAYOUTS,
+  type ItemFields,
+  type ItemType,
+} from "@rafta/core/item";
 import type { Listing } from "../archive/types";
 import prefixesByMaker from "./makers.json";
 import { majority, type Shelf } from "./evidence";
@@ -8,7 +12,7 @@ import { majority, type Shelf } from "./evidence";
 /** Enough to find a majority, at the same cost under a prefix of any size. */
 const SAMPLE_SIZE = 41;
 
-function sample(listing: Listing<Item>): Item[] {
+function sample(listing: Listing<ItemFields>): ItemFields[] {
   if (listing.length <= SAMPLE_SIZE) return listing.slice(0, listing.length);
   return Array.from({ length: SAMPLE_SIZE }, (_, step) => {
     const index = Math.floor((step * listing.length) / SAMPLE_SIZE);
@@ -24,7 +28,7 @@ function makerOnShelf(shelf: Shelf, gtin13: string, type: ItemType) {
     prefix.padEnd(13, "9"),
   );
   // Publishers are alike for comics and manga, but one toy maker has a brand for each type.
-  const isAlike = (item: Item) =>
+  const isAlike = (item: ItemFields) =>
     TYPE_LAYOUTS[type].maker === "publisher"
       ? TYPE_LAYOUTS[item.type].maker === "publisher"
       : item.type === type;

@@ -1,6 +1,5 @@
 import { makerPrefix, readCode } from "@rafta/core/codes";
-import type { ItemType } from "@rafta/core/item";
-import type { Item } from "@rafta/core/records";
+import type { ItemFields, ItemType } from "@rafta/core/item";
 import type { Naming } from "../lookup";
 import {
   distinct,
@@ -17,7 +16,7 @@ const TOY_REACH = 3;
 const SEARCHED = 20;
 
 interface Neighbour {
-  item: Item;
+  item: ItemFields;
   /** Product numbers from the scanned code to the item's; negative before it. */
   offset: number;
 }
