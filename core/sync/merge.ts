@@ -1,5 +1,5 @@
 import { v5 as derivedId } from "uuid";
-import type { Item, RecordKind, Stamps } from "../records";
+import type { Item, Stamps } from "../records";
 import {
   compareVersions,
   fingerprint,
@@ -62,14 +62,14 @@ interface Merged {
 /** The one merge that phone and server share. */
 export function merge(
   arrivals: readonly Version[],
-  held: (kind: RecordKind, id: string) => Version | undefined,
+  held: (of: Version) => Version | undefined,
   now: number,
 ): Merged {
   const winners = new Map<string, Version>();
   const copies = new Map<string, Version>();
   for (const arrival of arrivals) {
     const key = keyOf(arrival);
-    const rival = winners.get(key) ?? held(arrival.kind, arrival.record.id);
+    const rival = winners.get(key) ?? held(arrival);
     const order = rival ? compareVersions(arrival.record, rival.record) : 1;
     if (order > 0) winners.set(key, arrival);
     if (!rival || order === 0) continue;
@@ -77,7 +77,7 @@ export function merge(
       order > 0
         ? conflictCopy(arrival, rival, now)
         : conflictCopy(rival, arrival, now);
-    if (copy && !held(copy.kind, copy.record.id)) copies.set(keyOf(copy), copy);
+    if (copy && !held(copy)) copies.set(keyOf(copy), copy);
   }
   return { winners: [...winners.values()], copies: [...copies.values()] };
 }

@@ -1,0 +1,135 @@
+import {
+  isTombstone,
+  itemIn,
+  keyOf,
+  tombstoneOf,
+  type Version,
+} from "@rafta/core/sync";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import type { MediaStore } from "../media/store";
+import {
+  among,
+  append,
+  loadVersions,
+  restoreDeadline,
+  type History,
+  type Stored,
+} from "./history";
+import { photoFiles, photoReviews, records } from "./tables";
+
+const REVIEWS_AT_ONCE = 1000;
+
+type Review = Omit<typeof photoReviews.$inferSelect, "accountId">;
+
+export async function planReviews(history: History, reviews: Review[]) {
+  if (reviews.length === 0) return;
+  await history.tx.execute(sql`
+    insert into ${photoReviews} (account_id, photo_id, due_at, dropped)
+    select ${history.accountId}::uuid, "photoId", max("dueAt"), bool_or(dropped)
+    from json_to_recordset(${JSON.stringify(reviews)})
+      as review("photoId" uuid, "dueAt" timestamptz, dropped boolean)
+    group by "photoId"
+    on conflict (account_id, photo_id) do update set
+      due_at = greatest(${photoReviews.dueAt}, excluded.due_at),
+      dropped = ${photoReviews.dropped} or excluded.dropped`);
+}
+
+/**
+ * The photos that these versions may leave unlisted. Like any delete they wait
+ * 30 days, in which an undo, or a duplicate made offline, can still claim them.
+ */
+export function reviewsAfter(
+  history: History,
+  versions: readonly Version[],
+  before: ReadonlyMap<string, Stored>,
+): Review[] {
+  const deadline = restoreDeadline(history);
+  return versions.flatMap((version): Review[] => {
+    if (version.kind === "photo") {
+      return [{ photoId: version.record.id, dueAt: deadline, dropped: false }];
+    }
+    const previous = before.get(keyOf(version));
+    const kept = itemIn(version)?.photoIds;
+    const dueAt = (!kept && previous?.purgeAt) || deadline;
+    return (itemIn(previous)?.photoIds ?? [])
+      .filter((photoId) => !kept?.includes(photoId))
+      .map((photoId) => ({ photoId, dueAt, dropped: true }));
+  });
+}
+
+/** Settles a batch of reviews, removing the photos that no item lists. True while more may remain. */
+export async function reviewPhotos(
+  history: History,
+  store: MediaStore,
+  which: SQL,
+): Promise<boolean> {
+  const { tx, accountId } = history;
+  const { rows } = await tx.execute<{ id: string; listed: boolean }>(sql`
+    with reviewed as (
+      delete from ${photoReviews}
+      where account_id = ${accountId} and photo_id in (
+        select photo_id from ${photoReviews}
+        where account_id = ${accountId} and ${which} limit ${REVIEWS_AT_ONCE})
+      returning photo_id)
+    select photo_id as id, photo_id in (
+      select unnest(photo_ids) from ${records}
+      where account_id = ${accountId} and photo_ids is not null) as listed
+    from reviewed`);
+  const unlisted = rows.filter(({ listed }) => !listed).map(({ id }) => id);
+  const stored = await loadVersions(history, unlisted);
+  await append(
+    history,
+    [...stored.values()]
+      .filter(({ kind, record }) => kind === "photo" && !isTombstone(record))
+      .map(({ record }) => ({ kind: "photo", record: tombstoneOf(record) })),
+  );
+  await tx.delete(photoFiles).where(ownFiles(history, unlisted));
+  for (const key of unlisted) await store.remove(accountId, key);
+  return rows.length === REVIEWS_AT_ONCE;
+}
+
+function ownFiles({ accountId }: History, keys: readonly string[]) {
+  return and(eq(photoFiles.accountId, accountId), among(photoFiles.key, keys));
+}
+
+/**
+ * New versions of the photo records that name a file which the server lacks, as
+ * after a restore. A phone that holds the file uploads it again on seeing one.
+ */
+export async function withdrawnKeys(
+  history: History,
+  store: MediaStore,
+  versions: readonly Version[],
+): Promise<Version[]> {
+  const { tx, accountId } = history;
+  const claims = versions.flatMap(({ kind, record }) =>
+    kind === "photo" && !isTombstone(record) && record.remoteKey
+      ? [record]
+      : [],
+  );
+  if (claims.length === 0) return [];
+  const counted = await tx
+    .select({ key: photoFiles.key })
+    .from(photoFiles)
+    .where(
+      ownFiles(
+        history,
+        claims.map(({ id }) => id),
+      ),
+    );
+  const known = new Set(counted.map(({ key }) => key));
+
+  const withdrawn: Version[] = [];
+  for (const photo of claims.filter(({ id }) => !known.has(id))) {
+    // The store may be newer than a restored database.
+    const bytes = await store.size(accountId, photo.id);
+    if (bytes === null) {
+      const updatedAt = photo.updatedAt + 1;
+      const record = { ...photo, remoteKey: null, updatedAt };
+      withdrawn.push({ kind: "photo", record });
+    } else {
+      await tx.insert(photoFiles).values({ accountId, key: photo.id, bytes });
+    }
+  }
+  return withdrawn;
+}
