@@ -22,6 +22,8 @@ export interface Kept {
   /** Takes effect at once, and resolves when stored. */
   set<T>(slot: Slot<T>, value: NoInfer<T>): Promise<void>;
   subscribe(listener: () => void): () => void;
+  /** Whether any value, read or not, holds this id. */
+  mentions(id: string): boolean;
   /** Forgets every value but those of the given slots. */
   erase(spared: readonly { key: string }[]): Promise<void>;
 }
@@ -70,16 +72,19 @@ export async function openKept(storage: KeyValueStore): Promise<Kept> {
   return {
     get,
     subscribe: changes.subscribe,
+    mentions: (id) => [...stored.values()].some((text) => text?.includes(id)),
     set(slot, value) {
       const { key } = slot;
       get(slot);
+      const text = JSON.stringify(value);
       values.set(key, value);
+      stored.set(key, text);
       return change(async () => {
         // What could not be read is moved aside, not overwritten.
         const rescued = unreadable.get(key);
         if (rescued) await storage.write(UNREADABLE + key, rescued);
         unreadable.delete(key);
-        await storage.write(PREFIX + key, JSON.stringify(value));
+        await storage.write(PREFIX + key, text);
       });
     },
     erase(spared) {

@@ -1,0 +1,25 @@
+import { useEffect } from "react";
+import { useArchive } from "@/hooks/useArchive";
+import { useKept } from "@/hooks/useKept";
+import { i18n, phoneLanguage } from "@/i18n";
+import { languageSlot } from "@/lib/settings";
+
+function LanguageRunner() {
+  const archive = useArchive();
+  const [chosen] = useKept(languageSlot);
+  useEffect(() => {
+    const language = chosen ?? phoneLanguage();
+    archive.setLanguage(language);
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [archive, chosen]);
+  return null;
+}
+
+/** Work that goes on whichever screen is in front. */
+export function Runners() {
+  return (
+    <>
+      <LanguageRunner />
+    </>
+  );
+}

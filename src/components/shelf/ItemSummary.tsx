@@ -1,0 +1,63 @@
+import { priceOf, type ItemFields } from "@rafta/core/item";
+import { formatMoney } from "@rafta/core/money";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useLanguage } from "@/i18n";
+import { Column, Icon, Row, Text } from "@/ui";
+import { subtitleOf } from "./_lib/describe";
+import { TYPE_ICONS } from "./_lib/looks";
+import { ConditionPill } from "./ConditionPill";
+import { ItemCover } from "./ItemCover";
+
+export function ItemPrice({ item }: { item: ItemFields }) {
+  const language = useLanguage();
+  const price = priceOf(item);
+  if (price === null && item.quantity === 1) return null;
+  return (
+    <Text tabular variant="label" color="accent">
+      {price !== null && formatMoney(price, item.currency, language)}
+      {item.quantity > 1 && (
+        <Text variant="caption" color="muted">{` ×${item.quantity}`}</Text>
+      )}
+    </Text>
+  );
+}
+
+/** An item at a glance. `children` take the place of its price and condition. */
+export function ItemSummary({
+  item,
+  children,
+}: {
+  item: ItemFields;
+  children?: ReactNode;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="md" style={styles.summary}>
+      <ItemCover item={item} />
+      <Column grow gap="xs">
+        <Text variant="strong" numberOfLines={2}>
+          {item.title}
+        </Text>
+        <Row gap="xs">
+          <Icon name={TYPE_ICONS[item.type]} size={13} tint={item.type} />
+          <Text grow variant="caption" color="muted" numberOfLines={1}>
+            {subtitleOf(item) || t(`common.types.${item.type}`)}
+          </Text>
+        </Row>
+        {children ?? (
+          <Row wrap style={styles.facts}>
+            <ItemPrice item={item} />
+            {item.condition && <ConditionPill condition={item.condition} />}
+          </Row>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1 },
+  facts: { rowGap: 2 },
+});

@@ -1,0 +1,3 @@
+import type { collection as english } from "../en/collection";
+
+export const collection: typeof english = {};

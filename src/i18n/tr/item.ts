@@ -1,0 +1,3 @@
+import type { item as english } from "../en/item";
+
+export const item: typeof english = {};

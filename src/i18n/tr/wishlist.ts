@@ -1,0 +1,3 @@
+import type { wishlist as english } from "../en/wishlist";
+
+export const wishlist: typeof english = {};

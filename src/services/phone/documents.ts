@@ -1,0 +1,12 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import type { Documents } from "../types";
+
+export const documents: Documents = {
+  read: async (address) => new File(address).bytes(),
+  async share({ name, mimeType, text }) {
+    const file = new File(Paths.cache, name);
+    file.write(new TextEncoder().encode(text));
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+};

@@ -1,0 +1,3 @@
+export type { Palette, TintName } from "./palettes";
+export * from "./scale";
+export * from "./useTheme";

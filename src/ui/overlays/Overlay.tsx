@@ -1,0 +1,84 @@
+import { useEffect, useState, type ReactNode } from "react";
+import {
+  Animated,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { space, themedStyles } from "@/theme";
+
+interface Props {
+  label: string;
+  place: "bottom" | "center";
+  onClose(): void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A panel over a dimmed screen. It holds the focus, and closes on Back, Escape or a tap outside. */
+export function Overlay({ label, place, onClose, style, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const still = useReducedMotion();
+  const [drop] = useState(() => new Animated.Value(still ? 0 : space.xxl));
+  useEffect(() => {
+    Animated.timing(drop, {
+      toValue: 0,
+      duration: 160,
+      useNativeDriver: Platform.OS !== "web",
+    }).start();
+  }, [drop]);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.room,
+            styles[place],
+            { marginTop: insets.top + space.xl },
+          ]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, style, { transform: [{ translateY: drop }] }]}
+          >
+            {children}
+          </Animated.View>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  room: { flex: 1, alignItems: "center" },
+  bottom: { justifyContent: "flex-end" },
+  center: { justifyContent: "center", paddingHorizontal: space.lg },
+  panel: {
+    width: "100%",
+    flexShrink: 1,
+    zIndex: 1,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,43 @@
+import "../../dev/loadEnv";
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const PROGRAMS = [
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "google-chrome-stable",
+];
+const APPLICATIONS = ["Chromium", "Google Chrome"];
+
+function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = "" } = process.env;
+  const places = CHROMIUM_PATH
+    ? [CHROMIUM_PATH]
+    : [
+        ...PROGRAMS.flatMap((name) =>
+          PATH.split(delimiter).map((folder) => join(folder, name)),
+        ),
+        ...APPLICATIONS.map(
+          (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
+        ),
+      ];
+  const found = places.find(existsSync);
+  if (!found)
+    throw new Error(
+      "Chromium was not found. Install it, or set CHROMIUM_PATH to its program.",
+    );
+  return found;
+}
+
+/** With a y4m file, the browser has a camera that films it. */
+export function launchOptions(cameraVideo?: string) {
+  const camera = [
+    "--use-fake-device-for-media-stream",
+    `--use-file-for-fake-video-capture=${cameraVideo}`,
+  ];
+  return {
+    executablePath: findChromium(),
+    args: ["--disable-gpu", "--disable-quic", ...(cameraVideo ? camera : [])],
+  };
+}
