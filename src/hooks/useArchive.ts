@@ -29,6 +29,6 @@ export function useArchiveRead<T>(
     (listener: () => void) => archive.subscribe(() => inFront && listener()),
     [archive, inFront],
   );
-  const revision = useSyncExternalStore(subscribe, () => archive.revision());
+  const revision = useSyncExternalStore(subscribe, () => archive.getRevision());
   return useMemo(() => read(archive, revision), [archive, read, revision]);
 }

@@ -1,3 +1,3 @@
 import type { settings as english } from "../en/settings";
 
-export const settings: typeof english = {};
+export const settings: typeof english = { reminders: "Hatırlatıcılar" };

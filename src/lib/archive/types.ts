@@ -67,8 +67,8 @@ export interface Listing<Row> {
 }
 
 export interface ItemListing extends Listing<Item> {
-  ids(): string[];
-  totals(): Totals;
+  getIds(): string[];
+  getTotals(): Totals;
 }
 
 export interface SeriesGroup {
@@ -78,7 +78,7 @@ export interface SeriesGroup {
   /** The items that match the query, in number order. */
   items: ItemListing;
   /** Every number held in the series, whatever the query. */
-  numbers(status: Status): string[];
+  listNumbers(status: Status): string[];
 }
 
 export interface Summary extends Totals {
@@ -107,23 +107,29 @@ export type Progress = (done: number, total: number) => void;
 /** Takes a write back as a new edit, sparing whatever was changed since. */
 export type Undo = (progress?: Progress) => Promise<void>;
 
-/** A record exactly as stored, with its "not yet synced" mark. */
-export type Held<K extends RecordKind = RecordKind> = {
-  [P in K]: { kind: P; record: Records[P] | Tombstone; unsent: boolean };
+/** A record exactly as stored, with `isDirty` set until the server confirms it. */
+export type StoredRecord<K extends RecordKind = RecordKind> = {
+  [P in K]: { kind: P; record: Records[P] | Tombstone; isDirty: boolean };
 }[K];
 
 /** Records with their stamps, for sync and import. */
-export interface Ledger {
-  held<K extends RecordKind>(kind: K, id: string): Held<K> | undefined;
-  all<K extends RecordKind>(kind: K): Iterable<Held<K>>;
-  unsent(): Iterable<Held>;
-  unsentCount(): number;
+export interface RecordStore {
+  getRecord<K extends RecordKind>(
+    kind: K,
+    id: string,
+  ): StoredRecord<K> | undefined;
+  listRecords<K extends RecordKind>(kind: K): Iterable<StoredRecord<K>>;
+  listDirtyRecords(): Iterable<StoredRecord>;
+  countDirtyRecords(): number;
   /** The stamps of an edit made here and now, with `deletedAt` null. */
-  stamp(id: string, previous?: Stamps): Stamps;
+  createEditStamps(id: string, previous?: Stamps): Stamps;
   /** How far the server's clock is ahead of this device's. Remembered. */
   setClockOffset(milliseconds: number): Promise<void>;
   /** Stores what `decide` returns, unchanged. No other write comes in between. */
-  put(decide: () => readonly Held[], progress?: Progress): Promise<Undo>;
+  putRecords(
+    decide: () => readonly StoredRecord[],
+    progress?: Progress,
+  ): Promise<Undo>;
 }
 
 /**
@@ -135,60 +141,60 @@ export interface Archive {
   readonly name: string;
   /** How many stored entries could not be read. They are kept, never overwritten. */
   readonly unreadableEntries: number;
-  readonly ledger: Ledger;
+  readonly records: RecordStore;
 
   /** Grows whenever a read may give a new answer. */
-  revision(): number;
-  subscribe(listener: (written: readonly Held[]) => void): () => void;
+  getRevision(): number;
+  subscribe(listener: (written: readonly StoredRecord[]) => void): () => void;
   /** Chooses the alphabet that titles sort in. */
   setLanguage(language: Language): void;
 
-  /** A live or recently deleted item. Every other read but `deleted` gives live ones. */
-  item(id: string): Item | undefined;
-  photo(id: string): Photo | undefined;
+  /** A live or recently deleted item. Every other read except `listDeletedItems` returns live items only. */
+  getItem(id: string): Item | undefined;
+  getPhoto(id: string): Photo | undefined;
   /** Undeleted reminders whose item, if any, is live, soonest first. */
-  reminders(): Reminder[];
-  find(query: Query): ItemListing;
+  listReminders(): Reminder[];
+  findItems(query: Query): ItemListing;
   /** In name order. */
-  groups(query: Query): Listing<SeriesGroup>;
+  findSeriesGroups(query: Query): Listing<SeriesGroup>;
   /** Latest deletion first. */
-  deleted(): ItemListing;
+  listDeletedItems(): ItemListing;
   /** Of owned items. */
-  summary(): Summary;
-  count(status: Status): number;
+  getSummary(): Summary;
+  countItems(status: Status): number;
   /** Owned and wished for. */
-  inSeries(series: Series): Item[];
+  findItemsInSeries(series: Series): Item[];
   /** The series of this type and name, one per maker, largest first. */
-  seriesNamed(type: ItemType, name: string): Series[];
+  findSeriesByName(type: ItemType, name: string): Series[];
   /** Items whose `productKey` equals that of `code`, whatever their add-on. */
-  withProduct(code: string): Item[];
+  findItemsByProduct(code: string): Item[];
   /** Items whose `productKey` lies between the two, inclusive, in key order. */
-  inProductRange(from: string, to: string): ItemListing;
+  findItemsInProductRange(from: string, to: string): ItemListing;
   /** Values in use that match what was typed, most used first. */
-  usedValues(
+  listUsedValues(
     field: SuggestedField,
     options?: { typed?: string; type?: ItemType; limit?: number },
   ): UsedValue[];
 
-  save(changes: Changes, progress?: Progress): Promise<Undo>;
+  saveRecords(changes: Changes, progress?: Progress): Promise<Undo>;
   /** Changes items as they are when the write's turn comes. */
-  edit(
+  updateItems(
     ids: readonly string[],
     change: (item: Item) => Partial<ItemFields>,
     progress?: Progress,
   ): Promise<Undo>;
-  remove(
+  deleteRecords(
     kind: "item" | "reminder",
     ids: readonly string[],
     progress?: Progress,
   ): Promise<Undo>;
-  restore(ids: readonly string[], progress?: Progress): Promise<Undo>;
+  restoreItems(ids: readonly string[], progress?: Progress): Promise<Undo>;
   /** Turns deleted items into tombstones. */
-  purge(ids: readonly string[]): Promise<void>;
+  purgeItems(ids: readonly string[]): Promise<void>;
   /** Purges what was deleted over 30 days ago. Not for a synced archive: its server does that. */
-  purgeExpired(): Promise<void>;
+  purgeExpiredRecords(): Promise<void>;
   /** The photos that live and recently deleted items list. */
-  listedPhotoIds(): Promise<Set<string>>;
+  getReferencedPhotoIds(): Promise<Set<string>>;
   /** Removes every entry from storage, leaving an empty archive. */
-  erase(): Promise<void>;
+  eraseAllRecords(): Promise<void>;
 }

@@ -9,65 +9,78 @@ import {
 
 export { expect };
 
-/** The browser itself logs each 404 and each request made while offline. */
-const BROWSER_NOISE = /^Failed to load resource|willReadFrequently/;
+/** Messages that Chromium logs itself: each 404, each offline request, and a canvas hint. */
+const IGNORED_CONSOLE_MESSAGES = /^Failed to load resource|willReadFrequently/;
+const NON_LOOPBACK_URL = /^https?:\/\/(?!(localhost|127\.0\.0\.1)[:/])/;
 
-function watch(context: BrowserContext, faults: string[]) {
-  context.on("weberror", (failure) =>
-    faults.push(failure.error().stack || String(failure.error())),
+async function collectPageErrors(
+  context: BrowserContext,
+  pageErrors: string[],
+) {
+  context.on("weberror", (event) =>
+    pageErrors.push(event.error().stack || String(event.error())),
   );
   context.on("console", (message) => {
     if (
       ["error", "warning"].includes(message.type()) &&
-      !BROWSER_NOISE.test(message.text())
+      !IGNORED_CONSOLE_MESSAGES.test(message.text())
     )
-      faults.push(message.text());
+      pageErrors.push(message.text());
   });
-  return context.route(
-    /^https?:\/\/(?!(localhost|127\.0\.0\.1)[:/])/,
-    (route) => {
-      faults.push(`A request left localhost: ${route.request().url()}`);
-      return route.abort();
-    },
-  );
+  await context.route(NON_LOOPBACK_URL, (route) => {
+    pageErrors.push(`Request to a non-loopback host: ${route.request().url()}`);
+    return route.abort();
+  });
 }
 
-/** Fails on a page error, a console warning, or a request that leaves localhost. */
-export const test = base.extend<{ faults: string[]; otherPhone: Page }>({
-  faults: [
-    async ({ context }, run) => {
-      const faults: string[] = [];
-      await watch(context, faults);
-      await run(faults);
-      expect(faults).toEqual([]);
+/** Fails on an uncaught error, a console warning, or a request to a non-loopback host. */
+export const test = base.extend<{
+  pageErrors: string[];
+  secondDevicePage: Page;
+}>({
+  pageErrors: [
+    async ({ context }, runTest) => {
+      const pageErrors: string[] = [];
+      await collectPageErrors(context, pageErrors);
+      await runTest(pageErrors);
+      expect(pageErrors).toEqual([]);
     },
     { auto: true },
   ],
-  async otherPhone({ browser, faults }, run) {
+  async secondDevicePage({ browser, pageErrors }, runTest) {
     const context = await browser.newContext();
-    await watch(context, faults);
-    await run(await context.newPage());
+    await collectPageErrors(context, pageErrors);
+    await runTest(await context.newPage());
     await context.close();
   },
 });
 
-const named =
-  (role: Parameters<Page["getByRole"]>[0]) =>
-  (scope: Page | Locator, name: string | RegExp) =>
+type Scope = Page | Locator;
+
+function createRoleLocator(role: Parameters<Page["getByRole"]>[0]) {
+  return (scope: Scope, name: string | RegExp) =>
     scope.getByRole(role, { name, exact: true });
+}
 
-export const button = named("button");
-export const checkbox = named("checkbox");
-export const field = named("textbox");
-export const radio = named("radio");
-export const tab = named("tab");
+export const getButton = createRoleLocator("button");
+export const getCheckbox = createRoleLocator("checkbox");
+export const getDialog = createRoleLocator("dialog");
+export const getField = createRoleLocator("textbox");
+export const getHeading = createRoleLocator("heading");
+export const getRadio = createRoleLocator("radio");
+export const getSwitch = createRoleLocator("switch");
+export const getTab = createRoleLocator("tab");
 
-/** Screens behind the one in front stay in the page, hidden. */
-export const text = (scope: Page | Locator, words: string | RegExp) =>
-  scope.getByText(words, { exact: true }).filter({ visible: true });
-export const cards = (page: Page) =>
-  page.getByTestId("item-card").filter({ visible: true });
+/** Matches visible elements only, because unfocused screens stay mounted. */
+export function getText(scope: Scope, text: string | RegExp) {
+  return scope.getByText(text, { exact: true }).filter({ visible: true });
+}
 
+export function getItemCards(page: Page) {
+  return page.getByTestId("item-card").filter({ visible: true });
+}
+
+/** Fails if axe reports a serious or critical violation on the current screen. */
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

@@ -11,7 +11,7 @@ import { changeRows, returnToTray, TRAY, type TrayRow } from "./tray";
 export async function settleTray(kept: Kept, archive: Archive) {
   if (!kept.get(TRAY).some((row) => row.arrival)) return;
   function hasArrived({ arrival }: TrayRow) {
-    const item = arrival && archive.item(arrival.itemId);
+    const item = arrival && archive.getItem(arrival.itemId);
     return item && item.deletedAt === null && item.quantity >= arrival.quantity;
   }
   await changeRows(kept, (rows) =>
@@ -43,13 +43,16 @@ export async function addTray(
     await changeRows(kept, (held) =>
       held.map((row) => ({ ...row, arrival: arrivals.get(row.id) ?? null })),
     );
-    const undo = await archive.save({ items: withCovers, photos: covers });
+    const undo = await archive.saveRecords({
+      items: withCovers,
+      photos: covers,
+    });
     return async () => {
       await undo();
       const added = before.filter((row) => arrivals.has(row.id));
       // Undo spares an item that was edited since, and its row must not come back.
       const undone = added.filter(
-        ({ id }) => archive.item(id)?.deletedAt !== null,
+        ({ id }) => archive.getItem(id)?.deletedAt !== null,
       );
       await returnToTray(kept, undone, before);
     };

@@ -64,14 +64,16 @@ function inSeriesOf(archive: Archive, product: ItemFields): Item[] {
   // One collector's comic is another's manga.
   const books: ItemType[] = ["comic", "manga"];
   return (books.includes(product.type) ? books : [product.type])
-    .flatMap((type) => archive.seriesNamed(type, name))
-    .flatMap((series) => archive.inSeries(series));
+    .flatMap((type) => archive.findSeriesByName(type, name))
+    .flatMap((series) => archive.findItemsInSeries(series));
 }
 
 function titledLike(archive: Archive, product: ItemFields): Item[] {
   if (!titleKey(product)) return [];
   return STATUSES.flatMap((status) =>
-    archive.find({ status, text: product.title }).slice(0, TITLES_COMPARED),
+    archive
+      .findItems({ status, text: product.title })
+      .slice(0, TITLES_COMPARED),
   ).filter((item) => titleKey(item) === titleKey(product));
 }
 
@@ -87,7 +89,7 @@ export function checkShelf(
   { code, match, issue, lastType }: Question,
   { language, currency }: Locale,
 ): Check {
-  const underProduct = archive.withProduct(code);
+  const underProduct = archive.findItemsByProduct(code);
   const type =
     underProduct[0]?.type ??
     match?.type ??

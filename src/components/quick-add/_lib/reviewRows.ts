@@ -55,7 +55,7 @@ export function reviewRows(
     const { code } = entry.row;
     const draft = draftOf(entry, common);
     const earlier = newByProduct.get(productKey(code)) ?? [];
-    const held = [...archive.withProduct(code), ...earlier];
+    const held = [...archive.findItemsByProduct(code), ...earlier];
     const isOther = (item: Draft) =>
       caseless(item.title) !== caseless(draft.title);
     const isShared = sharedBy(code, draft.type) !== null;
