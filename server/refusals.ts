@@ -1,5 +1,5 @@
 import {
-  REFUSAL_STATUS,
+  HTTP_STATUS_BY_ERROR_CODE,
   type RefusalBody,
   type RefusalReason,
 } from "@rafta/core/api";
@@ -23,7 +23,10 @@ export function refuse(
   message: string,
 ) {
   const body: RefusalBody = { error, message };
-  return reply.code(REFUSAL_STATUS[error]).type("application/json").send(body);
+  return reply
+    .code(HTTP_STATUS_BY_ERROR_CODE[error])
+    .type("application/json")
+    .send(body);
 }
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
@@ -46,7 +49,7 @@ export function answerError(
   reply: FastifyReply,
 ) {
   const { reason, message, retryAfterSeconds } = asRefusal(error, request);
-  if (REFUSAL_STATUS[reason] >= 500 && reason !== "quotaFull") {
+  if (HTTP_STATUS_BY_ERROR_CODE[reason] >= 500 && reason !== "quotaFull") {
     request.log.error({ req: request, reason, err: error }, "request failed");
   } else {
     request.log.info({ req: request, reason }, "request refused");

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-/** Every reason for which the server refuses a request, with its HTTP status. */
-export const REFUSAL_STATUS = {
+/** Maps each value of an error response's `error` field to its HTTP status. */
+export const HTTP_STATUS_BY_ERROR_CODE = {
   invalid: 400,
   wrongCode: 400,
   signedOut: 401,
@@ -15,12 +15,13 @@ export const REFUSAL_STATUS = {
   mailFailed: 502,
   unavailable: 503,
   quotaFull: 507,
+  diskFull: 507,
 } as const;
-export type RefusalReason = keyof typeof REFUSAL_STATUS;
+export type RefusalReason = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
 
 /** Apps act on `error`. `message` is English, for whoever reads the wire. */
 export const refusalSchema = z.object({
-  error: z.enum(Object.keys(REFUSAL_STATUS) as RefusalReason[]),
+  error: z.enum(Object.keys(HTTP_STATUS_BY_ERROR_CODE) as RefusalReason[]),
   message: z.string(),
 });
 export type RefusalBody = z.infer<typeof refusalSchema>;
