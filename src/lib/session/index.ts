@@ -1,0 +1,1 @@
+export { createApi, type Api, type SessionState } from "./createApi";
