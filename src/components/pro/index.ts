@@ -1,0 +1,3 @@
+export { AdBanner } from "./AdBanner";
+export { ProRunner } from "./ProRunner";
+export { ProScreen } from "./ProScreen";
