@@ -1,0 +1,108 @@
+import type { Item, Reminder } from "@rafta/core/records";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useArchive } from "@/hooks/useArchive";
+import { write } from "@/hooks/write";
+import { useLanguage } from "@/i18n";
+import { size, space } from "@/theme";
+import { Card, IconButton, Pill, Row, Text, Touchable } from "@/ui";
+import { useIsDue } from "../_hooks/useIsDue";
+import { formatDate, formatTime } from "../_lib/formatFireTime";
+
+interface Props {
+  reminder: Reminder;
+  /** When set, the row shows this item's title and links to it. */
+  item?: Item;
+}
+
+export function ReminderRow({ reminder, item }: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const archive = useArchive();
+  const { id, itemId, note, fireAt, done } = reminder;
+  const isDue = useIsDue(fireAt);
+  const dateTime = `${formatDate(fireAt, language)}, ${formatTime(fireAt, language)}`;
+  const name = item?.title ?? (note || dateTime);
+  const textColor = done ? "muted" : "text";
+
+  const toggleDone = () =>
+    write(
+      () =>
+        archive.saveRecords({
+          reminders: [{ id, itemId, note, fireAt, done: !done }],
+        }),
+      t(done ? "reminders.reopened" : "reminders.finished"),
+    );
+  const removeReminder = () =>
+    write(
+      () => archive.deleteRecords("reminder", [id]),
+      t("reminders.removed"),
+    );
+
+  const details = (
+    <>
+      {item && (
+        <Text variant="strong" color={textColor} numberOfLines={2}>
+          {item.title}
+        </Text>
+      )}
+      {note !== "" && (
+        <Text variant={item ? "small" : "body"} color={textColor}>
+          {note}
+        </Text>
+      )}
+      <Row wrap>
+        <Text variant={item || note ? "caption" : "body"} color="muted">
+          {dateTime}
+        </Text>
+        {isDue && !done && <Pill tint="warning" label={t("reminders.due")} />}
+      </Row>
+    </>
+  );
+
+  return (
+    <Card testID="reminder" style={styles.card}>
+      <IconButton
+        role="checkbox"
+        aria-checked={done}
+        icon={done ? "checkmark-circle" : "ellipse-outline"}
+        color={done ? "success" : "muted"}
+        label={t("reminders.finishLabel", { name })}
+        onPress={toggleDone}
+      />
+      {item ? (
+        <Touchable
+          style={styles.details}
+          onPress={() => router.push(`/item/${item.id}`)}
+        >
+          {details}
+        </Touchable>
+      ) : (
+        <View style={styles.details}>{details}</View>
+      )}
+      <IconButton
+        icon="trash-outline"
+        color="muted"
+        label={t("reminders.removeLabel", { name })}
+        onPress={removeReminder}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 0,
+    padding: space.xs,
+  },
+  details: {
+    flex: 1,
+    minHeight: size.touch,
+    justifyContent: "center",
+    gap: space.xs,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,4 @@
+export { ItemReminders } from "./ItemReminders";
+export { ReminderRunner } from "./ReminderRunner";
+export { ReminderSheet } from "./ReminderSheet";
+export { RemindersScreen } from "./RemindersScreen";
