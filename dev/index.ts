@@ -2,6 +2,8 @@ import "@expo/metro-runtime";
 import { Platform } from "react-native";
 import type { phoneServices } from "@/services/phone";
 import { startApp } from "@/startApp";
+import { ads } from "./standIns/ads";
+import { createLocalBilling } from "./standIns/billing";
 
 // Required and not imported, since each set fails to load on the other's platform.
 const deviceServices: typeof phoneServices =
@@ -9,9 +11,11 @@ const deviceServices: typeof phoneServices =
     ? require("./standIns/browser").browserServices
     : require("@/services/phone").phoneServices;
 
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:4000";
+
 startApp({
   ...deviceServices,
-  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:4000",
-  ads: null,
-  billing: null,
+  apiUrl,
+  ads,
+  billing: createLocalBilling(deviceServices.storage, apiUrl),
 });

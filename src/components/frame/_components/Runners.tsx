@@ -1,4 +1,6 @@
 import { useEffect } from "react";
+import { ProRunner } from "@/components/pro";
+import { ReminderRunner } from "@/components/reminders";
 import { useArchive } from "@/hooks/useArchive";
 import { useKept } from "@/hooks/useKept";
 import { i18n, phoneLanguage } from "@/i18n";
@@ -20,6 +22,8 @@ export function Runners() {
   return (
     <>
       <LanguageRunner />
+      <ProRunner />
+      <ReminderRunner />
     </>
   );
 }
