@@ -1,0 +1,28 @@
+import { lookupQuerySchema } from "@rafta/core/lookup";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import { refuse } from "../refusals";
+import { parseEntryKey } from "./entry";
+import { selectLookupResult, type Candidate } from "./match";
+
+interface CatalogueStore {
+  findCandidates: (gtin: number) => Promise<Candidate[]>;
+}
+
+export const lookupRoute: FastifyPluginAsyncZod<CatalogueStore> = async (
+  app,
+  { findCandidates },
+) => {
+  app.get(
+    "/lookup",
+    { schema: { querystring: lookupQuerySchema } },
+    async ({ query }, reply) => {
+      const key = parseEntryKey(query.code);
+      const result =
+        key &&
+        selectLookupResult(query, key.addOn, await findCandidates(key.gtin));
+      return (
+        result ?? refuse(reply, "notFound", "No catalogue entry has this code.")
+      );
+    },
+  );
+};

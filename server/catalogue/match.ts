@@ -1,0 +1,62 @@
+import type { LookupQuery, LookupResult } from "@rafta/core/lookup";
+import { isSeriesCode } from "./entry";
+import type { CatalogueEntry } from "./tables";
+
+/** An entry that has the requested GTIN, with any add-on. */
+export type Candidate = Omit<CatalogueEntry, "gtin">;
+
+/** Below 1, so that one misfiled issue does not hide a long series. */
+const MIN_SERIES_AGREEMENT = 0.9;
+
+/** The series of `issues` without any issue's details, or null when they disagree. */
+function findCommonSeries(issues: Candidate[]): Candidate | null {
+  // Sources spell a series differently, so only the highest priority counts.
+  const priority = Math.max(...issues.map((issue) => issue.priority));
+  const preferredIssues = issues.filter((issue) => issue.priority === priority);
+  const countBySeries = new Map<string, number>();
+  for (const issue of preferredIssues) {
+    if (issue.series === null) continue;
+    const count = (countBySeries.get(issue.series) ?? 0) + 1;
+    if (count >= MIN_SERIES_AGREEMENT * preferredIssues.length) {
+      return { ...issue, title: issue.series, number: null, releaseDate: null };
+    }
+    countBySeries.set(issue.series, count);
+  }
+  return null;
+}
+
+/**
+ * The product that has exactly `addOn`, else the series that the GTIN belongs
+ * to. A code that every issue carries never matches a single issue.
+ */
+export function selectLookupResult(
+  query: LookupQuery,
+  addOn: string,
+  candidates: Candidate[],
+): LookupResult | null {
+  const isSeriesMatch = (candidate: Candidate) =>
+    candidate.series !== null &&
+    isSeriesCode(query.code, candidate.type ?? query.type);
+  const isIssue = (candidate: Candidate) =>
+    candidate.addOn !== "" ||
+    candidate.type === "comic" ||
+    isSeriesMatch(candidate);
+
+  const match =
+    candidates.find(
+      (candidate) => candidate.addOn === addOn && !isSeriesMatch(candidate),
+    ) ?? findCommonSeries(candidates.filter(isIssue));
+  return (
+    match && {
+      code: query.code,
+      title: match.title,
+      publisher: match.publisher,
+      releaseDate: match.releaseDate,
+      coverUrl: null,
+      source: match.source,
+      type: match.type,
+      series: match.series,
+      number: match.number,
+    }
+  );
+}
