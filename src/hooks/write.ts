@@ -2,8 +2,8 @@ import { i18n } from "@/i18n";
 import { ArchiveError, type Progress, type Undo } from "@/lib/archive";
 import { showSnack } from "@/ui";
 
-/** A write shows its progress only once it has taken this long. */
-const PATIENCE_MS = 300;
+/** Progress is shown only for writes that take longer than this. */
+const PROGRESS_DELAY_MS = 300;
 
 export function showSaveFailure(error: unknown) {
   const refused = error instanceof ArchiveError && error.reason === "invalid";
@@ -13,36 +13,42 @@ export function showSaveFailure(error: unknown) {
   });
 }
 
+function showSaveSuccess(message: string, undo: Undo | void) {
+  showSnack({
+    message,
+    action: undo
+      ? {
+          label: i18n.t("common.undo"),
+          onPress: () => void write(undo, i18n.t("common.undone")),
+        }
+      : undefined,
+  });
+}
+
 /**
- * Runs a write with its feedback: progress if it is slow, the failure if it
- * fails, and else `doneMessage` with Undo. Resolves to whether it was stored.
+ * Runs `operation` and reports it in the snackbar: progress if it is slow, the
+ * error if it rejects, and otherwise `successMessage` with Undo. A function
+ * `successMessage` is called after `operation`. Resolves to whether it succeeded.
  */
 export async function write(
-  run: (progress: Progress) => Promise<Undo | void>,
-  doneMessage?: string,
+  operation: (onProgress: Progress) => Promise<Undo | void>,
+  successMessage?: string | (() => string),
 ): Promise<boolean> {
-  const started = Date.now();
-  let showedProgress = false;
+  const startTime = Date.now();
+  let isProgressVisible = false;
+
+  function showProgress(done: number, total: number) {
+    if (Date.now() - startTime < PROGRESS_DELAY_MS) return;
+    isProgressVisible = true;
+    showSnack({ message: i18n.t("common.saving"), progress: { done, total } });
+  }
+
   try {
-    const undo = await run((done, total) => {
-      if (Date.now() - started < PATIENCE_MS) return;
-      showedProgress = true;
-      showSnack({
-        message: i18n.t("common.saving"),
-        progress: { done, total },
-      });
-    });
-    if (doneMessage) {
-      showSnack({
-        message: doneMessage,
-        action: undo
-          ? {
-              label: i18n.t("common.undo"),
-              onPress: () => void write(undo, i18n.t("common.undone")),
-            }
-          : undefined,
-      });
-    } else if (showedProgress) showSnack(null);
+    const undo = await operation(showProgress);
+    const message =
+      typeof successMessage === "function" ? successMessage() : successMessage;
+    if (message) showSaveSuccess(message, undo);
+    else if (isProgressVisible) showSnack(null);
     return true;
   } catch (error) {
     showSaveFailure(error);

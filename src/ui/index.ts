@@ -6,6 +6,7 @@ export * from "./components/EmptyState";
 export * from "./components/Icon";
 export * from "./components/IconButton";
 export * from "./components/IconDisc";
+export * from "./components/Logo";
 export * from "./components/Menu";
 export * from "./components/Notice";
 export * from "./components/PagedList";

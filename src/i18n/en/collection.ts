@@ -1,1 +1,140 @@
-export const collection = {};
+export const collection = {
+  allTypes: "All",
+  searchPlaceholder: "Search your collection",
+  scanToCheck: "Scan to check",
+  select: "Select",
+  selectAll: "Select all",
+  selectNone: "Select none",
+  stopSelecting: "Stop selecting",
+  selectedCount: "{count, plural, =0 {Select items} other {# selected}}",
+  unreadableData:
+    "Part of your collection could not be read. Everything else is here, and the damaged part has been kept as it is.",
+  empty: {
+    title: "No items yet",
+    message:
+      "Scan a barcode, type an item in, or bring the list you already have.",
+  },
+  noResults: {
+    title: "Nothing matches",
+    message: "Try fewer words, or remove a filter.",
+    showAll: "Show everything",
+  },
+  view: {
+    title: "View",
+    modes: { rows: "List", grid: "Covers", series: "By series" },
+    details: {
+      rows: "One item in each row",
+      grid: "A grid of cover photos",
+      series: "The numbers you have, and those you are missing",
+    },
+  },
+  sort: {
+    title: "Sort",
+    direction: "Direction",
+    fields: {
+      title: "Title",
+      added: "Date added",
+      price: "Price",
+      released: "Release date",
+    },
+    ascending: {
+      title: "A to Z",
+      added: "Oldest first",
+      price: "Low to high",
+      released: "Oldest first",
+    },
+    descending: {
+      title: "Z to A",
+      added: "Newest first",
+      price: "High to low",
+      released: "Newest first",
+    },
+  },
+  filter: {
+    title: "Filter",
+    favorites: "Favourites",
+    favoritesOnly: "Favourites only",
+    price: "Price",
+    minPrice: "Lowest price",
+    maxPrice: "Highest price",
+    reversedRange: "This is below the lowest price.",
+    mixedCurrencies: "Use the same currency for both prices.",
+    clear: "Clear",
+    apply: "{count, plural, one {Show # item} other {Show # items}}",
+    active: "Active filters",
+    remove: "Remove filter: {label}",
+  },
+  series: {
+    none: "Not in a series",
+    missing: "Missing",
+    showMore: "Show more",
+    addToWishlist: "Add {number} to the wishlist",
+    onWishlist: "{number} is on your wishlist",
+    added: "{title} is on your wishlist",
+  },
+  bulk: {
+    open: "Change",
+    title: "{count, plural, one {Change # item} other {Change # items}}",
+    apply: "Apply",
+    addTags: "Add tags",
+    removeTags: "Remove tags",
+    moveToWishlist: "Move to wishlist",
+    clearHint: "Leave it empty to clear it.",
+    clear: "Clear on all",
+    currencyHint: "The amounts stay as they are. Nothing is converted.",
+    updated:
+      "{count, plural, =0 {Nothing changed.} one {# item changed.} other {# items changed.}}",
+    skipped: {
+      tagLimit: "{count, number} skipped: an item holds at most 20 tags.",
+      otherCurrency: "{count, number} skipped: priced in another currency.",
+      otherType: "{count, number} skipped: that type has no such field.",
+    },
+    moved:
+      "{count, plural, one {# item} other {# items}} moved to the wishlist",
+    deleteTitle:
+      "{count, plural, one {Delete # item?} other {Delete # items?}}",
+    deleteMessage: "Deleted items stay in Recently deleted for 30 days.",
+    deleted: "{count, plural, one {# item} other {# items}} deleted",
+  },
+  tags: {
+    search: "Find a tag",
+    noResults: "No tag matches",
+    emptyTitle: "No tags yet",
+    emptyMessage:
+      "The tags you give your items show up here, to rename, merge or remove.",
+    name: "Tag name",
+    invalidName:
+      "Enter one tag of 1 to {limit} characters, with no comma or semicolon.",
+    rename: "Rename",
+    renameHint: "Give it the name of another tag to merge the two.",
+    merge: "Merge",
+    mergeHint: "“{tag}” is already a tag. The two will become one.",
+    renamed: "“{tag}” is now “{newName}”",
+    remove: "Remove tag",
+    removeTitle: "Remove “{tag}”?",
+    removeMessage:
+      "The tag comes off {count, plural, one {# item} other {# items}}. No item is deleted.",
+    confirmRemove: "Remove",
+    removed: "“{tag}” removed",
+  },
+  deleted: {
+    title: "Recently deleted",
+    emptyTitle: "Nothing deleted lately",
+    retention: "Deleted items stay here with their photos for {days} days.",
+    daysLeft: "{count, plural, one {Last day} other {# days left}}",
+    itemTitle: "Deleted item",
+    conflictCopy: "Earlier version",
+    conflictMessage:
+      "This item was changed on two devices and the later change was kept. Restoring adds this version as a separate item.",
+    restore: "Restore",
+    restoreItem: "Restore {title}",
+    restoreAll: "Restore all",
+    restored: "{count, plural, one {# item} other {# items}} restored",
+    purge: "Delete for good",
+    purgeAll: "Delete all",
+    purgeTitle:
+      "Delete {count, plural, one {# item} other {# items}} for good?",
+    purgeMessage: "This cannot be undone.",
+    purged: "{count, plural, one {# item} other {# items}} deleted for good",
+  },
+};

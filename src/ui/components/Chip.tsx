@@ -9,6 +9,8 @@ interface Props extends Omit<TouchableProps, "children"> {
   label: string;
   /** Makes the chip a choice: a radio button unless `role` says checkbox. */
   selected?: boolean;
+  /** Highlights a chip that is not a choice, such as an active filter. */
+  tinted?: boolean;
   icon?: IconName;
   endIcon?: IconName;
 }
@@ -16,13 +18,15 @@ interface Props extends Omit<TouchableProps, "children"> {
 export function Chip({
   label,
   selected,
+  tinted,
   icon,
   endIcon,
   style,
   ...props
 }: Props) {
   const styles = useStyles();
-  const iconColor = selected ? "onFill" : "muted";
+  const unselectedIconColor = tinted ? "accent" : "muted";
+  const iconColor = selected ? "onFill" : unselectedIconColor;
   return (
     <Touchable
       role={selected === undefined ? "button" : "radio"}
@@ -30,7 +34,13 @@ export function Chip({
       {...props}
       style={[styles.target, style]}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
+      <View
+        style={[
+          styles.pill,
+          tinted && styles.tinted,
+          selected && styles.selected,
+        ]}
+      >
         {icon && <Icon name={icon} size={16} color={iconColor} />}
         <Text
           variant="label"
@@ -87,7 +97,7 @@ export function Chips({
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, tints }) => ({
   target: {
     minHeight: size.touch,
     minWidth: size.touch,
@@ -106,6 +116,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.sunken,
   },
+  tinted: { backgroundColor: tints.brand.fill, borderColor: tints.brand.fill },
   selected: { backgroundColor: colors.fill, borderColor: colors.fill },
   label: { flexShrink: 1 },
   chips: { flexDirection: "row", columnGap: space.sm },
