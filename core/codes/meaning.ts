@@ -25,8 +25,21 @@ export function comicAddOn(code: string): ComicAddOn | null {
   };
 }
 
-/** Every basic Hot Wheels car carries this code. */
-const ASSORTMENTS = new Set(["0027084120134"]);
+/** GTIN-13 prefixes of Marvel (two), DC, Image, Dark Horse, Boom! and IDW. */
+const COMIC_PUBLISHER_PREFIX =
+  /^0(759606|071486|761941|709853|761568|844284|827714)/;
+
+/** Whether `code` is a UPC on a comic, judged by `expectedType` or by its publisher prefix. */
+export function isComicUpc(code: string, expectedType: ItemType): boolean {
+  const { kind, gtin13 } = readCode(code);
+  return (
+    kind === "upc" &&
+    (expectedType === "comic" || COMIC_PUBLISHER_PREFIX.test(gtin13))
+  );
+}
+
+/** Every basic Hot Wheels car carries one of these GTINs. */
+const ASSORTMENTS = new Set(["0027084120134", "0074299057854"]);
 
 /** What else carries this code, or null when it names one product. */
 export function sharedBy(

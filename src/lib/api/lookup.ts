@@ -2,32 +2,30 @@ import type { ItemType } from "@rafta/core/item";
 import { lookupResultSchema, type LookupResult } from "@rafta/core/lookup";
 import type { AxiosInstance } from "axios";
 
-const PATIENCE_MS = 8000;
+const LOOKUP_TIMEOUT_MS = 8000;
 
-/** Fetching a cover from another host would tell that host what the person scans. */
-function ownCover(coverUrl: string | null, baseUrl = ""): string | null {
-  const server = baseUrl.replace(/\/$/, "");
-  if (coverUrl?.startsWith("/")) return server + coverUrl;
-  return coverUrl?.startsWith(`${server}/`) ? coverUrl : null;
+/** Returns null for a `coverUrl` on another host, which would learn what the user scans. */
+function resolveCoverUrl(coverUrl: string | null, baseUrl = ""): string | null {
+  const apiUrl = baseUrl.replace(/\/$/, "");
+  if (coverUrl?.startsWith("/")) return apiUrl + coverUrl;
+  return coverUrl?.startsWith(`${apiUrl}/`) ? coverUrl : null;
 }
 
-/** Null when the catalogue lacks the code. Rejects when the server gives no answer. */
-export async function lookUp(
+/** Resolves to null if the catalogue lacks `code`. Rejects on a timeout, network error or server error. */
+export async function fetchLookup(
   http: AxiosInstance,
   code: string,
   type: ItemType,
-  signal?: AbortSignal,
 ): Promise<LookupResult | null> {
-  const { status, data } = await http.get<unknown>("/lookup", {
+  const response = await http.get<unknown>("/lookup", {
     params: { code, type },
-    timeout: PATIENCE_MS,
-    validateStatus: (answer) => [200, 400, 404].includes(answer),
-    signal,
+    timeout: LOOKUP_TIMEOUT_MS,
+    validateStatus: (status) => [200, 400, 404].includes(status),
   });
-  if (status !== 200) return null;
-  const result = lookupResultSchema.parse(data);
+  if (response.status !== 200) return null;
+  const result = lookupResultSchema.parse(response.data);
   return {
     ...result,
-    coverUrl: ownCover(result.coverUrl, http.defaults.baseURL),
+    coverUrl: resolveCoverUrl(result.coverUrl, http.defaults.baseURL),
   };
 }

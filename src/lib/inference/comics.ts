@@ -20,28 +20,31 @@ export function seriesDigits({ kind, gtin13, code }: Code): string | null {
   return lacksCheckDigit ? code.slice(0, 11) : null;
 }
 
-export function comicEvidence(
+export function collectComicEvidence(
   shelf: Shelf,
   digits: string,
   code: string,
 ): Evidence {
   const gtin13 = withCheckDigit(`0${digits}`);
-  const unchecked = shelf.inProductRange(digits, `${digits}99999`);
+  const itemsWithoutCheckDigit = shelf.findItemsInProductRange(
+    digits,
+    `${digits}99999`,
+  );
   const issues = [
-    ...shelf.withProduct(gtin13),
-    ...unchecked.slice(0, unchecked.length),
+    ...shelf.findItemsByProduct(gtin13),
+    ...itemsWithoutCheckDigit.slice(0, itemsWithoutCheckDigit.length),
   ].filter((item) => item.type === "comic");
-  const names = issues.map(seriesName);
+  const seriesNames = issues.map(seriesName);
   const addOn = comicAddOn(code);
   return {
     sure: {
-      series: unanimous(names),
+      series: unanimous(seriesNames),
       number: addOn?.isCertain ? addOn.issue : null,
-      // An imprint shares its parent's prefix, so the series knows better.
+      // An imprint shares its parent's prefix, so the series' own publisher takes precedence.
       maker:
         unanimous(issues.map(makerOf)) ?? inferMaker(shelf, gtin13, "comic"),
     },
-    likelySeries: distinct(names),
+    likelySeries: distinct(seriesNames),
     likelyNumbers: addOn ? [addOn.issue] : [],
   };
 }

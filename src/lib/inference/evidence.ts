@@ -3,10 +3,10 @@ import { caseless } from "@rafta/core/text";
 import type { Listing } from "../archive/types";
 import type { Naming } from "../lookup";
 
-/** The reads that inference needs. An archive is one. */
+/** The subset of `Archive` that inference reads. */
 export interface Shelf {
-  withProduct(code: string): ItemFields[];
-  inProductRange(from: string, to: string): Listing<ItemFields>;
+  findItemsByProduct(code: string): ItemFields[];
+  findItemsInProductRange(from: string, to: string): Listing<ItemFields>;
 }
 
 /** What one rule makes of a code. */

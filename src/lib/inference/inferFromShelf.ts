@@ -10,9 +10,9 @@ import {
 } from "@rafta/core/item";
 import type { Language } from "@rafta/core/text";
 import { namingFields, type Naming } from "../lookup";
-import { comicEvidence, seriesDigits } from "./comics";
+import { collectComicEvidence, seriesDigits } from "./comics";
 import { seriesName, unanimous, type Evidence, type Shelf } from "./evidence";
-import { neighbourEvidence } from "./neighbours";
+import { collectNeighbourEvidence } from "./neighbours";
 
 const CHIPS_A_FIELD = 3;
 
@@ -23,20 +23,20 @@ export interface Inference {
   chips: { field: TypeField; value: string }[];
 }
 
-function evidenceFor(shelf: Shelf, code: string, type: ItemType): Evidence {
+function collectEvidence(shelf: Shelf, code: string, type: ItemType): Evidence {
   const read = readCode(code);
   const digits = type === "comic" ? seriesDigits(read) : null;
-  if (digits) return comicEvidence(shelf, digits, code);
-  if (read.gtin13) return neighbourEvidence(shelf, read.gtin13, type);
+  if (digits) return collectComicEvidence(shelf, digits, code);
+  if (read.gtin13) return collectNeighbourEvidence(shelf, read.gtin13, type);
   return { sure: {}, likelySeries: [], likelyNumbers: [] };
 }
 
-/** A barcode that names one product, and is on the shelf already, is that item. */
-function sameProduct(shelf: Shelf, code: string, type: ItemType) {
+/** The naming of the existing items with `code`, if it identifies one product and they agree on a title. */
+function findSameProduct(shelf: Shelf, code: string, type: ItemType) {
   if (!readCode(code).gtin13 || sharedBy(code, type)) return null;
   const key = codeKey(code);
   const items = shelf
-    .withProduct(code)
+    .findItemsByProduct(code)
     .filter((item) => item.type === type && codeKey(item.code ?? "") === key);
   const title = unanimous(items.map((item) => item.title));
   const naming: Naming = {
@@ -48,20 +48,23 @@ function sameProduct(shelf: Shelf, code: string, type: ItemType) {
   return title ? naming : null;
 }
 
-/** What a code and the person's own items imply when no catalogue knows it. */
+/** Infers item fields from `code` and the user's own items, for codes that the catalogue lacks. */
 export function inferFromShelf(
   shelf: Shelf,
   code: string,
   type: ItemType,
   language: Language,
 ): Inference {
-  const evidence = evidenceFor(shelf, code, type);
-  const sure = sameProduct(shelf, code, type) ?? evidence.sure;
-  const madeTitle =
+  const evidence = collectEvidence(shelf, code, type);
+  const sure = findSameProduct(shelf, code, type) ?? evidence.sure;
+  const composedTitle =
     sure.series &&
     sure.number &&
     composeTitle(type, sure.series, sure.number, language);
-  const card = namingFields(type, { ...sure, title: sure.title ?? madeTitle });
+  const card = namingFields(type, {
+    ...sure,
+    title: sure.title ?? composedTitle,
+  });
 
   const chipsFor = (field: TypeField | null, values: string[]) =>
     field && !(field in card)

@@ -20,19 +20,19 @@ function sample(listing: Listing<ItemFields>): ItemFields[] {
   }).flat();
 }
 
-function makerOnShelf(shelf: Shelf, gtin13: string, type: ItemType) {
+function findMakerInArchive(shelf: Shelf, gtin13: string, type: ItemType) {
   const prefix = makerPrefix(gtin13);
   if (!prefix) return null;
-  const items = shelf.inProductRange(
+  const items = shelf.findItemsInProductRange(
     prefix.padEnd(13, "0"),
     prefix.padEnd(13, "9"),
   );
-  // Publishers are alike for comics and manga, but one toy maker has a brand for each type.
-  const isAlike = (item: ItemFields) =>
+  // Comics and manga share publishers, but a toy maker uses a different brand per type.
+  const isComparable = (item: ItemFields) =>
     TYPE_LAYOUTS[type].maker === "publisher"
       ? TYPE_LAYOUTS[item.type].maker === "publisher"
       : item.type === type;
-  return majority(sample(items).filter(isAlike).map(makerOf));
+  return majority(sample(items).filter(isComparable).map(makerOf));
 }
 
 /** No prefix in the table starts with another, so the first match is the only one. */
@@ -43,7 +43,7 @@ function knownMaker(gtin13: string): string | null {
   return match?.[0] ?? null;
 }
 
-/** The person's own spelling comes before the table's. */
+/** The spelling in the user's items takes precedence over makers.json. */
 export function inferMaker(shelf: Shelf, gtin13: string, type: ItemType) {
-  return makerOnShelf(shelf, gtin13, type) ?? knownMaker(gtin13);
+  return findMakerInArchive(shelf, gtin13, type) ?? knownMaker(gtin13);
 }

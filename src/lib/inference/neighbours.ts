@@ -11,9 +11,9 @@ import {
 import { inferMaker } from "./makers";
 
 /** How far along a maker's numbering a series is still a fair guess. */
-const BOOK_REACH = 10;
-const TOY_REACH = 3;
-const SEARCHED = 20;
+const MAX_BOOK_SERIES_OFFSET = 10;
+const MAX_TOY_SERIES_OFFSET = 3;
+const MAX_OFFSET = 20;
 
 interface Neighbour {
   item: ItemFields;
@@ -21,23 +21,24 @@ interface Neighbour {
   offset: number;
 }
 
-/** Nearest first. */
-function neighboursOf(shelf: Shelf, gtin13: string, type: ItemType) {
-  const serial = (gtin: string) => Number(gtin.slice(0, 12));
-  const shifted = (by: number) =>
-    String(Math.max(0, serial(gtin13) + by)).padStart(12, "0");
+/** Items of `type` with the same maker prefix, within `MAX_OFFSET` product numbers, nearest first. */
+function findNeighbours(shelf: Shelf, gtin13: string, type: ItemType) {
+  const getProductNumber = (gtin: string) => Number(gtin.slice(0, 12));
+  const productNumber = getProductNumber(gtin13);
+  const formatBound = (offset: number) =>
+    String(Math.max(0, productNumber + offset)).padStart(12, "0");
   const prefix = makerPrefix(gtin13);
   if (!prefix) return [];
-  const near = shelf.inProductRange(
-    `${shifted(-SEARCHED)}0`,
-    `${shifted(SEARCHED)}9`,
+  const candidates = shelf.findItemsInProductRange(
+    `${formatBound(-MAX_OFFSET)}0`,
+    `${formatBound(MAX_OFFSET)}9`,
   );
-  return near
-    .slice(0, near.length)
+  return candidates
+    .slice(0, candidates.length)
     .flatMap((item): Neighbour[] => {
-      const other = readCode(item.code ?? "").gtin13;
-      return item.type === type && other?.startsWith(prefix)
-        ? [{ item, offset: serial(other) - serial(gtin13) }]
+      const itemGtin = readCode(item.code ?? "").gtin13;
+      return item.type === type && itemGtin?.startsWith(prefix)
+        ? [{ item, offset: getProductNumber(itemGtin) - productNumber }]
         : [];
     })
     .sort((a, b) => Math.abs(a.offset) - Math.abs(b.offset));
@@ -56,21 +57,26 @@ function volumeInStep(neighbours: Neighbour[]): Naming {
 }
 
 /** Makers number their products in order, so close codes are often of one series. */
-export function neighbourEvidence(
+export function collectNeighbourEvidence(
   shelf: Shelf,
   gtin13: string,
   type: ItemType,
 ): Evidence {
-  const neighbours = neighboursOf(shelf, gtin13, type);
-  const reach = readCode(gtin13).kind === "isbn" ? BOOK_REACH : TOY_REACH;
-  const close = neighbours.filter(({ offset }) => Math.abs(offset) <= reach);
+  const neighbours = findNeighbours(shelf, gtin13, type);
+  const maxOffset =
+    readCode(gtin13).kind === "isbn"
+      ? MAX_BOOK_SERIES_OFFSET
+      : MAX_TOY_SERIES_OFFSET;
+  const nearest = neighbours.filter(
+    ({ offset }) => Math.abs(offset) <= maxOffset,
+  );
   return {
     sure: {
       ...(type === "manga" && volumeInStep(neighbours)),
       maker: inferMaker(shelf, gtin13, type),
     },
     likelySeries: distinct([
-      ...new Set(close.map(({ item }) => seriesName(item))),
+      ...new Set(nearest.map(({ item }) => seriesName(item))),
     ]),
     likelyNumbers: [],
   };
