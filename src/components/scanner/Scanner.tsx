@@ -1,0 +1,87 @@
+import { openSettings } from "expo-linking";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { themedStyles } from "@/theme";
+import { Button, EmptyState, showSnack } from "@/ui";
+import { Viewfinder } from "./_components/Viewfinder";
+import type { ScanOptions } from "./_hooks/useBarcodeEvents";
+import { useCameraAccess } from "./_hooks/useCameraAccess";
+
+const COMPACT_HEIGHT = 200;
+
+interface Props extends ScanOptions {
+  /** Renders a short preview above other content, and nothing if the camera is unavailable. */
+  isCompact?: boolean;
+}
+
+/** A barcode scanner that fills its parent. The camera runs only while the screen is visible. */
+export function Scanner({ isCompact, ...scanOptions }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { permission, requestPermission, isVisible } = useCameraAccess();
+  const [hasMountError, setHasMountError] = useState(false);
+
+  function openAppSettings() {
+    openSettings().catch(() =>
+      showSnack({ message: t("scanner.settingsUnavailable") }),
+    );
+  }
+
+  function renderError(reason: "denied" | "failed", action: ReactNode) {
+    if (isCompact) return null;
+    return (
+      <ScrollView contentContainerStyle={styles.error}>
+        <EmptyState
+          icon="camera-outline"
+          title={t(`scanner.${reason}.title`)}
+          message={t(`scanner.${reason}.message`)}
+        >
+          {action}
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+
+  if (permission && !permission.granted) {
+    return renderError(
+      "denied",
+      <>
+        {permission.canAskAgain && (
+          <Button label={t("scanner.allow")} onPress={requestPermission} />
+        )}
+        <Button
+          kind={permission.canAskAgain ? "quiet" : "primary"}
+          label={t("scanner.openSettings")}
+          onPress={openAppSettings}
+        />
+      </>,
+    );
+  }
+  if (hasMountError) {
+    return renderError(
+      "failed",
+      <Button
+        label={t("common.retry")}
+        onPress={() => setHasMountError(false)}
+      />,
+    );
+  }
+  return (
+    <View style={[styles.preview, isCompact ? styles.compact : styles.full]}>
+      {permission && isVisible && (
+        <Viewfinder
+          {...scanOptions}
+          onMountError={() => setHasMountError(true)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  preview: { overflow: "hidden", backgroundColor: colors.stage },
+  full: { flexGrow: 1 },
+  compact: { height: COMPACT_HEIGHT },
+  error: { flexGrow: 1 },
+}));
