@@ -1,0 +1,24 @@
+import type { ItemType } from "@rafta/core/item";
+import { useCallback } from "react";
+import { useArchiveRead } from "@/hooks/useArchive";
+import type { Archive, SuggestedField } from "@/lib/archive/types";
+
+const SUGGESTION_LIMIT = 8;
+
+/** Values of `field` in the collection that match `text`, most used first. */
+export function useUsedValues(
+  field: SuggestedField,
+  text: string,
+  type?: ItemType,
+): string[] {
+  const typed = text.trim();
+  return useArchiveRead(
+    useCallback(
+      (archive: Archive) =>
+        archive
+          .listUsedValues(field, { typed, type, limit: SUGGESTION_LIMIT })
+          .map(({ value }) => value),
+      [field, typed, type],
+    ),
+  );
+}

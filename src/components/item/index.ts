@@ -1,0 +1,9 @@
+export { askSameCode } from "./_components/askSameCode";
+export { ConditionPicker } from "./_components/inputs/ConditionPicker";
+export { CurrencyPicker } from "./_components/inputs/CurrencyPicker";
+export { PriceInput } from "./_components/inputs/PriceInput";
+export { SuggestingInput } from "./_components/inputs/SuggestingInput";
+export { TagInput } from "./_components/inputs/TagInput";
+export { SourceCredit } from "./_components/SourceCredit";
+export { usePriceParser } from "./_hooks/usePriceParser";
+export { useTagValidator } from "./_hooks/useTagValidator";
