@@ -1,1 +1,14 @@
+export {
+  archiveOwnersSlot,
+  findArchiveOwner,
+  markOwnerDeleted,
+  openAccountArchive,
+  type ArchiveOwner,
+} from "./archiveOwners";
+export { getCheckpointSlot } from "./checkpoint";
+export { copyItems, listCopyableItems } from "./copyItems";
+export { cleanUpDevice, eraseDevice } from "./deviceCleanup";
+export { createSyncEngine, type SyncEngine } from "./engine";
+export { getSyncErrorCode, type SyncErrorCode } from "./errors";
 export { protectImported } from "./imported";
+export type { SyncState } from "./types";

@@ -1,5 +1,6 @@
 import type { Account } from "@rafta/core/accounts";
 import { useTranslation } from "react-i18next";
+import { SyncStatus } from "@/components/sync";
 import { useApi } from "@/hooks/useApi";
 import { Button, Card, Column, showSnack, Text } from "@/ui";
 import { AccountSummary } from "./AccountSummary";
@@ -21,6 +22,7 @@ export function SignedInView({ account }: { account: Account }) {
       <Card>
         <AccountSummary account={account} />
       </Card>
+      <SyncStatus />
       <Column gap="sm">
         <Button
           kind="secondary"

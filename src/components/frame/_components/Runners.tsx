@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { ProRunner } from "@/components/pro";
 import { ReminderRunner } from "@/components/reminders";
+import { SyncRunner } from "@/components/sync";
 import { useArchive } from "@/hooks/useArchive";
 import { useKept } from "@/hooks/useKept";
 import { i18n, phoneLanguage } from "@/i18n";
@@ -24,6 +25,7 @@ export function Runners() {
       <LanguageRunner />
       <ProRunner />
       <ReminderRunner />
+      <SyncRunner />
     </>
   );
 }
