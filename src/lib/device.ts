@@ -4,6 +4,7 @@ import { getLocales } from "expo-localization";
 import { currentLanguage, i18n, phoneLanguage } from "@/i18n";
 import type { Services } from "@/services/types";
 import { openArchive, type Archive } from "./archive";
+import { loadDeviceId } from "./deviceId";
 import { openKept, type Kept } from "./kept";
 import { createPhotoStore, type PhotoStore } from "./photos/photoStore";
 import { shrinkWith } from "./photos/shrink";
@@ -19,24 +20,16 @@ export interface Device {
   openArchive(name: string): Promise<Archive>;
 }
 
-async function identify(kept: Kept): Promise<string> {
-  const known = kept.get(deviceIdSlot);
-  if (known) return known;
-  // Every record carries the id, so it is short.
-  const id = randomUUID().slice(-12);
-  const currency = currencyForRegion(getLocales()[0].regionCode);
-  // A full phone still opens, and says so at the first save.
-  await Promise.allSettled([
-    kept.set(defaultCurrencySlot, currency),
-    kept.set(deviceIdSlot, id),
-  ]);
-  return id;
-}
-
 export async function openDevice(services: Services): Promise<Device> {
-  const { storage, photoFiles, documents } = services;
+  const { storage, secrets, photoFiles, documents } = services;
   const kept = await openKept(storage);
-  const id = await identify(kept);
+  const isFirstLaunch = kept.get(deviceIdSlot) === null;
+  if (isFirstLaunch) {
+    const currency = currencyForRegion(getLocales()[0].regionCode);
+    // With full storage the app must still open. The first save reports the error.
+    await Promise.allSettled([kept.set(defaultCurrencySlot, currency)]);
+  }
+  const id = await loadDeviceId(kept, secrets, randomUUID);
   await i18n.changeLanguage(kept.get(languageSlot) ?? phoneLanguage());
   const archives = new Map<string, Promise<Archive>>();
   return {
@@ -54,6 +47,8 @@ export async function openDevice(services: Services): Promise<Device> {
           language: currentLanguage(),
         });
       archives.set(name, archive);
+      // A failed open is not cached, so that the error screen can retry it.
+      archive.catch(() => archives.delete(name));
       return archive;
     },
   };

@@ -1,4 +1,4 @@
-import { execFile, spawn } from "node:child_process";
+import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { appendFileSync } from "node:fs";
 import { mkdtemp, rm } from "node:fs/promises";
@@ -6,31 +6,22 @@ import { createServer, request } from "node:http";
 import type { AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { fileURLToPath } from "node:url";
-import { promisify } from "node:util";
 import sirv from "sirv";
 import { createEmptyDatabase } from "./database";
+import { PROJECT_ROOT, runExpo } from "./expo";
 
-const ROOT = fileURLToPath(new URL("../..", import.meta.url));
-const BUILD = join(ROOT, ".cache/web");
+const BUILD_DIRECTORY = join(PROJECT_ROOT, ".cache/web");
 
 /** The build calls its own origin here, so that one build serves any port. */
 const API_PATH = "/api";
 
 /** A release web export of the dev entry. */
 export async function exportWebApp() {
-  await promisify(execFile)(
-    "npx",
-    ["expo", "export", "--platform", "web", "--output-dir", BUILD],
+  await runExpo(
+    ["export", "--platform", "web", "--output-dir", BUILD_DIRECTORY],
     {
-      cwd: join(ROOT, "dev"),
-      env: {
-        ...process.env,
-        NODE_ENV: "production",
-        EXPO_OFFLINE: "1",
-        EXPO_NO_TELEMETRY: "1",
-        EXPO_PUBLIC_API_URL: API_PATH,
-      },
+      projectDirectory: "dev",
+      env: { EXPO_PUBLIC_API_URL: API_PATH },
     },
   );
 }
@@ -40,7 +31,7 @@ async function startDevServer(env: Record<string, string>, logFile: string) {
     process.execPath,
     ["--import", "tsx", "dev/server/main.ts"],
     {
-      cwd: ROOT,
+      cwd: PROJECT_ROOT,
       env: { ...process.env, ...env, HOST: "127.0.0.1", PORT: "0" },
       stdio: ["ignore", "pipe", "inherit"],
     },
@@ -67,7 +58,11 @@ export async function serveWebApp() {
     serverLog,
   );
 
-  const files = sirv(BUILD, { single: true, dotfiles: true, maxAge: 3600 });
+  const files = sirv(BUILD_DIRECTORY, {
+    single: true,
+    dotfiles: true,
+    maxAge: 3600,
+  });
   const site = createServer((incoming, reply) => {
     const { url = "", method, headers } = incoming;
     if (url === "/blank")

@@ -1,0 +1,24 @@
+import { execFile } from "node:child_process";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
+
+export const PROJECT_ROOT = fileURLToPath(new URL("../..", import.meta.url));
+
+/** Runs the Expo CLI offline in `projectDirectory`. Rejects on a non-zero exit code. */
+export function runExpo(
+  args: string[],
+  { projectDirectory = ".", env = {} } = {},
+) {
+  return promisify(execFile)("npx", ["expo", ...args], {
+    cwd: join(PROJECT_ROOT, projectDirectory),
+    env: {
+      ...process.env,
+      NODE_ENV: "production",
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_NO_DOTENV: "1",
+      ...env,
+    },
+  });
+}
