@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
 import { onForeground } from "@/lib/lifecycle";
@@ -8,35 +8,32 @@ import {
   refreshPermission,
   useNotificationPermission,
 } from "./_hooks/useNotificationPermission";
-import { reconcileAlarms } from "./_lib/reconcileAlarms";
+import { createAlarmScheduler } from "./_lib/alarmScheduler";
 import { showAlarmFailure } from "./_lib/showAlarmFailure";
-
-/** Serializes `reconcileAlarms` calls across effect runs. */
-let reconcileQueue = Promise.resolve();
 
 /** Keeps local notifications consistent with the reminders, and opens the item of a tapped notification. */
 export function ReminderRunner() {
   const { t } = useTranslation();
   const { alarms } = useServices();
   const archive = useArchive();
+  const [scheduler] = useState(() => createAlarmScheduler(alarms));
 
   useEffect(() => {
     const fallback = {
       title: t("reminders.defaultTitle"),
       body: t("reminders.defaultBody"),
     };
-    function enqueueReconcile() {
-      reconcileQueue = reconcileQueue
-        .then(() => refreshPermission(alarms))
-        .then(() => reconcileAlarms(alarms, archive, fallback))
+    function refreshAlarms() {
+      refreshPermission(alarms)
+        .then(() => scheduler.reconcileAlarms(archive, fallback))
         .catch(showAlarmFailure);
     }
     const unsubscribers = [
-      archive.subscribe(enqueueReconcile),
-      useNotificationPermission.subscribe(enqueueReconcile),
-      onForeground(enqueueReconcile),
+      archive.subscribe(refreshAlarms),
+      useNotificationPermission.subscribe(refreshAlarms),
+      onForeground(refreshAlarms),
     ];
-    enqueueReconcile();
+    refreshAlarms();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [alarms, archive, t]);
 
