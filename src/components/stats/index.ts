@@ -1,0 +1,2 @@
+export { SnapshotRunner } from "./SnapshotRunner";
+export { StatsScreen } from "./StatsScreen";
