@@ -1,0 +1,53 @@
+import { formatCalendarDate } from "@rafta/core/dates";
+import type { NewsItem } from "@rafta/core/news";
+import { lightFormat } from "date-fns/lightFormat";
+import { openBrowserAsync } from "expo-web-browser";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { TYPE_ICONS } from "@/components/shelf";
+import { useLanguage } from "@/i18n";
+import { space, useTheme } from "@/theme";
+import { Card, Pill, Row, showSnack, Text, Touchable } from "@/ui";
+
+export function NewsCard({ newsItem }: { newsItem: NewsItem }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const language = useLanguage();
+  const { title, source, url, publishedAt, types } = newsItem;
+  const date = formatCalendarDate(
+    lightFormat(publishedAt, "yyyy-MM-dd"),
+    language,
+  );
+
+  // Android rejects when no browser is installed.
+  const openArticle = () =>
+    openBrowserAsync(url, { controlsColor: colors.accent }).catch(() =>
+      showSnack({ failure: true, message: t("news.browserFailed") }),
+    );
+
+  return (
+    <Touchable testID="news-card" onPress={openArticle} style={styles.spacing}>
+      <Card style={styles.card}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption" color="muted">
+          {`${source} · ${date}`}
+        </Text>
+        <Row wrap gap="xs">
+          {types.map((type) => (
+            <Pill
+              key={type}
+              tint={type}
+              icon={TYPE_ICONS[type]}
+              label={t(`common.types.${type}`)}
+            />
+          ))}
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  spacing: { marginBottom: space.sm },
+  card: { gap: space.sm },
+});
