@@ -20,6 +20,7 @@ export * from "./components/TextField";
 export * from "./components/Touchable";
 export * from "./form/FormField";
 export * from "./goBack";
+export * from "./openAppSettings";
 export * from "./overlays/Dialog";
 export * from "./overlays/Sheet";
 export { showSnack } from "./overlays/Snackbar";

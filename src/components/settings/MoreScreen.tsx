@@ -23,14 +23,10 @@ export function MoreScreen() {
         <LinkTile
           href="/account"
           icon="person-outline"
-          label={t("settings.account")}
+          label={t("account.title")}
           detail={account?.email ?? t("settings.accountHint")}
         />
-        <LinkTile
-          href="/pro"
-          icon="diamond-outline"
-          label={t("settings.pro")}
-        />
+        <LinkTile href="/pro" icon="diamond-outline" label={t("pro.title")} />
       </Menu>
       <Menu title={t("common.tabs.collection")}>
         <LinkTile
@@ -41,7 +37,7 @@ export function MoreScreen() {
         <LinkTile
           href="/reminders"
           icon="alarm-outline"
-          label={t("settings.reminders")}
+          label={t("reminders.title")}
         />
         <LinkTile
           href="/import"

@@ -54,7 +54,6 @@ export const collection = {
     title: "Filter",
     favorites: "Favourites",
     favoritesOnly: "Favourites only",
-    price: "Price",
     minPrice: "Lowest price",
     maxPrice: "Highest price",
     reversedRange: "This is below the lowest price.",
@@ -79,7 +78,6 @@ export const collection = {
     addTags: "Add tags",
     removeTags: "Remove tags",
     moveToWishlist: "Move to wishlist",
-    clearHint: "Leave it empty to clear it.",
     clear: "Clear on all",
     currencyHint: "The amounts stay as they are. Nothing is converted.",
     updated:

@@ -65,6 +65,7 @@ export const common = {
     "Could not save. Your phone’s storage may be full: free some space and try again.",
   saveRefused:
     "Not saved: an item would go over a limit, such as 20 tags or 200 characters in a field.",
+  settingsUnavailable: "Open your phone’s Settings and choose Rafta.",
   favoriteOf: "Favourite: {title}",
   currencies: {
     TRY: "Turkish lira",

@@ -1,9 +1,6 @@
 export const settings = {
   title: "Settings",
-  account: "Account",
   accountHint: "Sign in to back up and sync",
-  pro: "Rafta Pro",
-  reminders: "Reminders",
   import: "Import",
   export: "Export",
   discover: "Discover",

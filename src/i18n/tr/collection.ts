@@ -55,7 +55,6 @@ export const collection: typeof english = {
     title: "Filtrele",
     favorites: "Favoriler",
     favoritesOnly: "Yalnızca favoriler",
-    price: "Fiyat",
     minPrice: "En düşük fiyat",
     maxPrice: "En yüksek fiyat",
     reversedRange: "En düşük fiyatın altında olamaz.",
@@ -80,7 +79,6 @@ export const collection: typeof english = {
     addTags: "Etiket ekle",
     removeTags: "Etiket kaldır",
     moveToWishlist: "İstek listesine taşı",
-    clearHint: "Silmek için boş bırak.",
     clear: "Hepsinden sil",
     currencyHint: "Tutarlar aynı kalır, kur çevrilmez.",
     updated:

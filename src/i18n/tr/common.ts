@@ -67,6 +67,7 @@ export const common: typeof english = {
     "Kaydedilemedi. Telefonunun hafızası dolmuş olabilir: biraz yer açıp tekrar dene.",
   saveRefused:
     "Kaydedilmedi: bir parça, 20 etiket ya da alan başına 200 karakter gibi bir sınırı aşıyor.",
+  settingsUnavailable: "Telefonunun Ayarlar’ını aç ve Rafta’yı seç.",
   favoriteOf: "Favori: {title}",
   currencies: {
     TRY: "Türk lirası",

@@ -2,10 +2,7 @@ import type { settings as english } from "../en/settings";
 
 export const settings: typeof english = {
   title: "Ayarlar",
-  account: "Hesap",
   accountHint: "Yedekleme ve eşitleme için giriş yap",
-  pro: "Rafta Pro",
-  reminders: "Hatırlatıcılar",
   import: "İçe aktar",
   export: "Dışa aktar",
   discover: "Keşfet",

@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 import { z } from "zod";
 import { i18n } from "@/i18n";
 import type { Alarm, Alarms } from "../types";
@@ -20,12 +21,18 @@ function alarmOf(
   return alarmSchema.safeParse(request.content.data).data;
 }
 
-/** Android 13 shows its permission prompt only once a channel exists. Elsewhere this does nothing. */
-function ensureChannel() {
-  return Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: i18n.t("settings.reminders"),
+/** Android 13 and later show the permission prompt only after a channel exists. */
+async function ensureChannel() {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t("reminders.title"),
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+/** On Android, only `status` reflects notifications being disabled in system settings. */
+function isGranted({ status }: Notifications.NotificationPermissionsStatus) {
+  return status === Notifications.PermissionStatus.GRANTED;
 }
 
 Notifications.setNotificationHandler({
@@ -38,10 +45,14 @@ Notifications.setNotificationHandler({
 });
 
 export const alarms: Alarms = {
-  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+  isAllowed: async () => isGranted(await Notifications.getPermissionsAsync()),
   async askPermission() {
     await ensureChannel();
-    return (await Notifications.requestPermissionsAsync()).granted;
+    return isGranted(
+      await Notifications.requestPermissionsAsync({
+        ios: { allowAlert: true, allowSound: true },
+      }),
+    );
   },
   pending: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).flatMap(

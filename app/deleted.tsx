@@ -1,0 +1,1 @@
+export { DeletedItemsScreen as default } from "@/components/collection";

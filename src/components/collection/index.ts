@@ -1,0 +1,3 @@
+export { CollectionScreen } from "./CollectionScreen";
+export { DeletedItemsScreen } from "./DeletedItemsScreen";
+export { TagsScreen } from "./TagsScreen";
