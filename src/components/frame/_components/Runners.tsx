@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { ProRunner } from "@/components/pro";
 import { ReminderRunner } from "@/components/reminders";
+import { SnapshotRunner } from "@/components/stats";
 import { SyncRunner } from "@/components/sync";
 import { useArchive } from "@/hooks/useArchive";
 import { useKept } from "@/hooks/useKept";
@@ -25,6 +26,7 @@ export function Runners() {
       <LanguageRunner />
       <ProRunner />
       <ReminderRunner />
+      <SnapshotRunner />
       <SyncRunner />
     </>
   );
