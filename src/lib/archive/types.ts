@@ -143,7 +143,7 @@ export interface Archive {
   readonly unreadableEntries: number;
   readonly records: RecordStore;
 
-  /** Grows whenever a read may give a new answer. */
+  /** Grows whenever a read may give a new answer. A change of dirty flags alone does not count. */
   getRevision(): number;
   subscribe(listener: (written: readonly StoredRecord[]) => void): () => void;
   /** Chooses the alphabet that titles sort in. */
@@ -170,6 +170,10 @@ export interface Archive {
   findItemsByProduct(code: string): Item[];
   /** Items whose `productKey` lies between the two, inclusive, in key order. */
   findItemsInProductRange(from: string, to: string): ItemListing;
+  /** Items whose title equals `title`, ignoring case. */
+  findItemsByTitle(title: string): Item[];
+  /** The live and recently deleted items that list a photo. Decodes no record. */
+  listItemsWithPhotos(): Promise<Pick<Item, "id" | "photoIds">[]>;
   /** Values in use that match what was typed, most used first. */
   listUsedValues(
     field: SuggestedField,
@@ -193,8 +197,6 @@ export interface Archive {
   purgeItems(ids: readonly string[]): Promise<void>;
   /** Purges what was deleted over 30 days ago. Not for a synced archive: its server does that. */
   purgeExpiredRecords(): Promise<void>;
-  /** The photos that live and recently deleted items list. */
-  getReferencedPhotoIds(): Promise<Set<string>>;
   /** Removes every entry from storage, leaving an empty archive. */
   eraseAllRecords(): Promise<void>;
 }

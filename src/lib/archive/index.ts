@@ -1,0 +1,3 @@
+export { ArchiveError } from "./ArchiveError";
+export { openArchive } from "./openArchive";
+export * from "./types";

@@ -1,0 +1,188 @@
+import type { Language } from "@rafta/core/text";
+import { ItemOrders } from "./reads/ItemOrders";
+import { createItemReads } from "./reads/itemReads";
+import { EntryStore } from "./storage/EntryStore";
+import { ROW_STATE } from "./storage/Table";
+import {
+  createTables,
+  findRows,
+  getRecordById,
+  getRecords,
+  getStoredRecordById,
+  iterateStoredRecords,
+  RECORD_KINDS,
+  type Tables,
+} from "./storage/tables";
+import type {
+  Archive,
+  ArchiveOptions,
+  Progress,
+  StoredRecord,
+  Undo,
+} from "./types";
+import { createClock } from "./writes/clock";
+import { commitRecords } from "./writes/commit";
+import { createEditPlanner } from "./writes/edits";
+
+type Plan = () => readonly StoredRecord[] | Promise<StoredRecord[]>;
+
+async function loadState(options: ArchiveOptions, language: Language) {
+  const entryStore = new EntryStore(options.storage, options.name);
+  const values = await entryStore.readValues();
+  const tables = createTables(entryStore, values);
+  const orders = new ItemOrders(tables.item, entryStore, values, language);
+  const clock = createClock(options, entryStore, values);
+  // Releases the parsed chunks, which the tables have copied.
+  values.clear();
+  return {
+    entryStore,
+    tables: tables as Tables,
+    orders,
+    clock,
+    reads: createItemReads(tables.item, orders),
+    edits: createEditPlanner(tables, clock),
+  };
+}
+
+function listReminders({ item, reminder }: Tables) {
+  const isLiveItem = (id: string) =>
+    getRecordById(item, id)?.deletedAt === null;
+  return getRecords(reminder, findRows(reminder.columns.state, ROW_STATE.live))
+    .filter(({ itemId }) => itemId === null || isLiveItem(itemId))
+    .sort((a, b) => a.fireAt - b.fireAt);
+}
+
+function* iterateDirtyRecords({ photo, item, reminder }: Tables) {
+  yield* iterateStoredRecords(item, findRows(item.columns.dirty, 1));
+  yield* iterateStoredRecords(photo, findRows(photo.columns.dirty, 1));
+  yield* iterateStoredRecords(reminder, findRows(reminder.columns.dirty, 1));
+}
+
+/** Opening only reads. Rejects with an `ArchiveError` if storage fails or holds a newer format. */
+export async function openArchive(options: ArchiveOptions): Promise<Archive> {
+  let state = await loadState(options, options.language);
+  let revision = 0;
+  let writeQueue: Promise<unknown> = Promise.resolve();
+  const listeners = new Set<(written: readonly StoredRecord[]) => void>();
+
+  function notifyListeners(written: readonly StoredRecord[]) {
+    for (const listener of [...listeners]) listener(written);
+  }
+
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = writeQueue.then(task);
+    writeQueue = Promise.allSettled([result]).then(() => undefined);
+    return result;
+  }
+
+  function enqueueWrite(plan: Plan, progress?: Progress): Promise<Undo> {
+    return enqueueTask(async () => {
+      const writtenState = state;
+      const { tables, orders, edits } = state;
+      const records = await plan();
+      const planUndo = edits.prepareUndo(records);
+      const previousRevisions = sumOverTables((table) => table.revision);
+      function onApplied(written: readonly StoredRecord[]) {
+        // A change of dirty flags alone leaves the tables' revisions as they are.
+        const revisions = sumOverTables((table) => table.revision);
+        if (revisions !== previousRevisions) revision++;
+        notifyListeners(written);
+      }
+      await commitRecords(tables, records, onApplied, progress);
+      await orders.prepareTitleKeys();
+      await orders.writeDueSnapshots();
+      return async (undoProgress) => {
+        // An erase replaces the state and leaves nothing to undo.
+        const planIfCurrent = () => (state === writtenState ? planUndo() : []);
+        await enqueueWrite(planIfCurrent, undoProgress);
+      };
+    });
+  }
+
+  function sumOverTables(getCount: (table: Tables[keyof Tables]) => number) {
+    const counts = RECORD_KINDS.map((kind) => getCount(state.tables[kind]));
+    return counts.reduce((sum, count) => sum + count);
+  }
+
+  return {
+    name: options.name,
+    get unreadableEntries() {
+      return sumOverTables((table) => table.unreadableChunks.size);
+    },
+
+    records: {
+      getRecord: (kind, id) => getStoredRecordById(state.tables[kind], id),
+      listRecords(kind) {
+        const table = state.tables[kind];
+        return iterateStoredRecords(table, table.columns.id.keys());
+      },
+      listDirtyRecords: () => iterateDirtyRecords(state.tables),
+      countDirtyRecords: () => sumOverTables((table) => table.dirtyCount),
+      createEditStamps: (id, previous) =>
+        state.clock.createEditStamps(id, previous),
+      setClockOffset: (milliseconds) =>
+        enqueueTask(() => state.clock.setOffset(milliseconds)),
+      putRecords: enqueueWrite,
+    },
+
+    getRevision: () => revision,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    setLanguage(language) {
+      if (language === state.orders.language) return;
+      state.orders.setLanguage(language);
+      // Listeners are notified once the new order is cheap to read.
+      void enqueueTask(async () => {
+        await state.orders.prepareTitleKeys();
+        revision++;
+        notifyListeners([]);
+        await state.orders.writeDueSnapshots();
+      });
+    },
+
+    getItem: (id) => state.reads.getItem(id),
+    getPhoto: (id) => getRecordById(state.tables.photo, id),
+    listReminders: () => listReminders(state.tables),
+    findItems: (query) => state.reads.findItems(query),
+    findSeriesGroups: (query) => state.reads.findSeriesGroups(query),
+    listDeletedItems: () => state.reads.listDeletedItems(),
+    getSummary: () => state.reads.getSummary(),
+    countItems: (status) => state.reads.countItems(status),
+    findItemsInSeries: (series) => state.reads.findItemsInSeries(series),
+    findSeriesByName: (type, name) => state.reads.findSeriesByName(type, name),
+    findItemsByProduct: (code) => state.reads.findItemsByProduct(code),
+    findItemsInProductRange: (from, to) =>
+      state.reads.findItemsInProductRange(from, to),
+    listUsedValues: (field, filter) =>
+      state.reads.listUsedValues(field, filter),
+    findItemsByTitle: (title) => state.reads.findItemsByTitle(title),
+    listItemsWithPhotos: () => state.reads.listItemsWithPhotos(),
+
+    saveRecords: (changes, progress) =>
+      enqueueWrite(() => state.edits.planSave(changes), progress),
+    updateItems: (ids, change, progress) =>
+      enqueueWrite(() => state.edits.planUpdate(ids, change), progress),
+    deleteRecords: (kind, ids, progress) =>
+      enqueueWrite(() => state.edits.planDelete(kind, ids), progress),
+    restoreItems: (ids, progress) =>
+      enqueueWrite(() => state.edits.planRestore(ids), progress),
+    async purgeItems(ids) {
+      await enqueueWrite(() => state.edits.planPurge(ids));
+    },
+    async purgeExpiredRecords() {
+      await enqueueWrite(() => state.edits.planExpiry());
+    },
+    eraseAllRecords: () =>
+      enqueueTask(async () => {
+        try {
+          await state.entryStore.removeAllValues();
+        } finally {
+          state = await loadState(options, state.orders.language);
+          revision++;
+          notifyListeners([]);
+        }
+      }),
+  };
+}

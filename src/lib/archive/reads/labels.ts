@@ -1,0 +1,50 @@
+import {
+  seriesKey,
+  seriesOf,
+  TYPE_LAYOUTS,
+  type ItemFields,
+  type Series,
+} from "@rafta/core/item";
+import {
+  LABEL_FIELDS,
+  splitList,
+  type ItemTable,
+} from "../storage/itemColumns";
+import { parseJson } from "../storage/parseJson";
+import { createInvertedIndex } from "./invertedIndex";
+import { createLazy, memoizeByKey } from "./memoize";
+
+interface Labels {
+  fields: Pick<ItemFields, (typeof LABEL_FIELDS)[number]>;
+  series: Series | null;
+  /** Empty for items in no series. */
+  seriesKey: string;
+}
+
+/** Returns null if `text` is corrupt. */
+function parseLabels(text: string): Labels | null {
+  const values = parseJson(text);
+  if (!Array.isArray(values)) return null;
+  const fields = Object.fromEntries(
+    LABEL_FIELDS.map((field, index) => [field, values[index]]),
+  ) as ItemFields;
+  if (!(fields.type in TYPE_LAYOUTS)) return null;
+  const series = seriesOf(fields);
+  return { fields, series, seriesKey: series ? seriesKey(series) : "" };
+}
+
+/** The live rows per tag and per distinct `labels` value. Each index is built on first use. */
+export function createLabelIndexes(table: ItemTable) {
+  const { labels, tags } = table.columns;
+  return {
+    parseLabels: memoizeByKey(parseLabels),
+    getRowsByLabels: createLazy(() =>
+      createInvertedIndex(table, (row) => (labels[row] ? [labels[row]] : [])),
+    ),
+    getRowsByTag: createLazy(() =>
+      createInvertedIndex(table, (row) => splitList(tags[row]!)),
+    ),
+  };
+}
+
+export type LabelIndexes = ReturnType<typeof createLabelIndexes>;

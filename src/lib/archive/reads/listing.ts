@@ -1,0 +1,20 @@
+import type { ItemTable } from "../storage/itemColumns";
+import { getRecords } from "../storage/tables";
+import type { ItemListing } from "../types";
+import { createLazy } from "./memoize";
+import { Subtotals } from "./Subtotals";
+
+/** `sortRows` runs on first access to the items, so `length` and totals never pay for it. */
+export function createListing(
+  table: ItemTable,
+  rows: readonly number[],
+  sortRows = (unsortedRows: readonly number[]) => unsortedRows,
+): ItemListing {
+  const getSortedRows = createLazy(() => sortRows(rows));
+  return {
+    length: rows.length,
+    slice: (start, end) => getRecords(table, getSortedRows().slice(start, end)),
+    getIds: () => getSortedRows().map((row) => table.columns.id[row]!),
+    getTotals: createLazy(() => new Subtotals(table, rows).getTotals()),
+  };
+}

@@ -1,0 +1,62 @@
+import {
+  isSearchMatch,
+  parseSearchQuery,
+  type SearchQuery,
+} from "../searchText";
+import type { ItemTable } from "../storage/itemColumns";
+
+interface SearchResult {
+  query: SearchQuery;
+  rows: readonly number[];
+}
+
+/** Whether every match of `query` is also a match of `broaderQuery`. */
+function isRefinement(query: SearchQuery, broaderQuery: SearchQuery): boolean {
+  return query.every((terms) => isSearchMatch(terms.join(" "), broaderQuery));
+}
+
+function filterByTerm(table: ItemTable, rows: readonly number[], term: string) {
+  const { searchText } = table.columns;
+  const matches: number[] = [];
+  for (let position = 0; position < rows.length; position++) {
+    const rowIndex = rows[position]!;
+    if (searchText[rowIndex]!.includes(term)) matches.push(rowIndex);
+  }
+  return matches;
+}
+
+function refineResult(
+  table: ItemTable,
+  previous: SearchResult,
+  query: SearchQuery,
+): readonly number[] {
+  const { searchText } = table.columns;
+  const [terms = [], ...otherReadings] = query;
+  if (otherReadings.length > 0) {
+    return previous.rows.filter((row) =>
+      isSearchMatch(searchText[row]!, query),
+    );
+  }
+  return terms
+    .filter((term) => !isRefinement(previous.query, [[term]]))
+    .reduce((rows, term) => filterByTerm(table, rows, term), previous.rows);
+}
+
+/**
+ * Returns a search over `rows` that preserves their order. It keeps a stack of
+ * ever narrower results, so a keystroke scans only the previous matches and a
+ * backspace scans nothing.
+ */
+export function createSearch(table: ItemTable, rows: readonly number[]) {
+  const unfiltered: SearchResult = { query: [[]], rows };
+  let results: SearchResult[] = [];
+  return (text: string): readonly number[] => {
+    const query = parseSearchQuery(text);
+    results = results.filter((result) => isRefinement(query, result.query));
+    const previous = results[results.length - 1] ?? unfiltered;
+    if (isRefinement(previous.query, query)) return previous.rows;
+    const matches = refineResult(table, previous, query);
+    results.push({ query, rows: matches });
+    return matches;
+  };
+}

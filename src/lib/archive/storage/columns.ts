@@ -1,0 +1,78 @@
+/** Rows stored column by column, in arrays of equal length. */
+export type Columns<Row> = { [Name in keyof Row]: Row[Name][] };
+
+/** Rows per storage entry. A row's index determines its chunk and never changes. */
+export const CHUNK_SIZE = 128;
+
+function listColumnNames<Row extends object>(source: Row | Columns<Row>) {
+  return Object.keys(source) as (keyof Row)[];
+}
+
+function createColumns<Row extends object>(
+  names: (keyof Row)[],
+  createColumn: <Name extends keyof Row>(name: Name) => Row[Name][],
+): Columns<Row> {
+  const entries = names.map((name) => [name, createColumn(name)]);
+  return Object.fromEntries(entries) as Columns<Row>;
+}
+
+/** Whether `value` has the columns of `emptyRow`, all of one length that fits a chunk. */
+export function isChunk<Row extends object>(
+  value: unknown,
+  emptyRow: Row,
+): value is Columns<Row> {
+  const chunk: Partial<Record<keyof Row, unknown>> = Object(value);
+  const lengths = listColumnNames<Row>(emptyRow).map((name) => {
+    const column = chunk[name];
+    return Array.isArray(column) ? column.length : Infinity;
+  });
+  return lengths.every(
+    (length) => length === lengths[0] && length <= CHUNK_SIZE,
+  );
+}
+
+/** Concatenates chunks by index, padding short and missing ones with `emptyRow`. */
+export function joinChunks<Row extends object>(
+  chunks: readonly (Columns<Row> | undefined)[],
+  emptyRow: Row,
+): Columns<Row> {
+  return createColumns<Row>(listColumnNames<Row>(emptyRow), (name) => {
+    type Column = Row[typeof name][];
+    const segments = Array.from(chunks, (chunk, chunkIndex) => {
+      const values: Column = chunk?.[name] ?? [];
+      // New rows are appended to the last chunk, unless it is unreadable.
+      const isOpen = chunk && chunkIndex === chunks.length - 1;
+      if (isOpen || values.length === CHUNK_SIZE) return values;
+      const padding: Column = Array(CHUNK_SIZE - values.length);
+      return values.concat(padding.fill(emptyRow[name]));
+    });
+    return ([] as Column).concat(...segments);
+  });
+}
+
+export function copyChunk<Row extends object>(
+  columns: Columns<Row>,
+  chunkIndex: number,
+): Columns<Row> {
+  const start = chunkIndex * CHUNK_SIZE;
+  return createColumns<Row>(listColumnNames<Row>(columns), (name) =>
+    columns[name].slice(start, start + CHUNK_SIZE),
+  );
+}
+
+export function getRow<Row extends object>(
+  columns: Columns<Row>,
+  index: number,
+): Row {
+  const row = {} as Row;
+  for (const name in columns) row[name] = columns[name][index]!;
+  return row;
+}
+
+export function setRow<Row extends object>(
+  columns: Columns<Row>,
+  index: number,
+  row: Row,
+): void {
+  for (const name in columns) columns[name][index] = row[name];
+}
