@@ -1,7 +1,9 @@
 import "@expo/metro-runtime";
 import { Platform } from "react-native";
 import type { phoneServices } from "@/services/phone";
+import type { Services } from "@/services/types";
 import { startApp } from "@/startApp";
+import { loadSampleCollection } from "./samples/collection/loadSampleCollection";
 import { ads } from "./standIns/ads";
 import { createLocalBilling } from "./standIns/billing";
 
@@ -13,9 +15,17 @@ const deviceServices: typeof phoneServices =
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:4000";
 
-startApp({
+const services: Services = {
   ...deviceServices,
   apiUrl,
   ads,
   billing: createLocalBilling(deviceServices.storage, apiUrl),
-});
+};
+
+const isSampleRequested =
+  Platform.OS === "web" && new URLSearchParams(location.search).has("sample");
+if (isSampleRequested) {
+  void loadSampleCollection(services).then(() => startApp(services));
+} else {
+  startApp(services);
+}
