@@ -3,6 +3,11 @@ import { QueryClient } from "@tanstack/react-query";
 import type { PersistQueryClientProviderProps } from "@tanstack/react-query-persist-client";
 import type { KeyValueStore } from "@/services/types";
 
+/** A serialized axios error contains the request headers, including the access token. */
+function omitErrors(key: string, value: unknown) {
+  return key === "error" || key === "fetchFailureReason" ? null : value;
+}
+
 /** Queries with `meta: { saved: true }` are kept on the device, for offline use. */
 export function createQueries(
   storage: KeyValueStore,
@@ -28,6 +33,7 @@ export function createQueries(
       hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
       persister: createAsyncStoragePersister({
         key: "savedQueries",
+        serialize: (client) => JSON.stringify(client, omitErrors),
         storage: {
           getItem: async (key) => (await storage.read([key]))[0],
           setItem: (key, value) => storage.write(key, value),
