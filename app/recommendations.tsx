@@ -1,0 +1,1 @@
+export { RecommendationsScreen as default } from "@/components/recommendations";
