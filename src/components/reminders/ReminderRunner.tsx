@@ -35,7 +35,7 @@ export function ReminderRunner() {
     ];
     refreshAlarms();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [alarms, archive, t]);
+  }, [alarms, archive, scheduler, t]);
 
   useEffect(
     () =>

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/services/context";
-import { Button, Notice } from "@/ui";
+import { Button, Notice, openAppSettings } from "@/ui";
 import {
   requestPermission,
   useNotificationPermission,
@@ -14,7 +14,8 @@ export function PermissionNotice() {
   const isDenied = useNotificationPermission() === false;
 
   async function enableNotifications() {
-    await requestPermission(alarms);
+    const isGranted = await requestPermission(alarms);
+    if (!isGranted) openAppSettings();
   }
 
   if (!isDenied) return null;
