@@ -18,8 +18,8 @@ import {
   Text,
 } from "@/ui";
 import { EmptyWishlist } from "./_components/EmptyWishlist";
-import { PurchaseSheet } from "./_components/PurchaseSheet";
 import { TargetPrice } from "./_components/TargetPrice";
+import { PurchaseSheet } from "./PurchaseSheet";
 
 const NEWEST_FIRST = { by: "added", descending: true } as const;
 

@@ -1,1 +1,2 @@
+export { PurchaseSheet } from "./PurchaseSheet";
 export { WishlistScreen } from "./WishlistScreen";

@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 import { CurrencyPicker, PriceInput } from "@/components/item";
 import { ItemSummary } from "@/components/shelf";
 import { Button, Row, Sheet } from "@/ui";
-import { usePurchaseForm } from "../_hooks/usePurchaseForm";
-import { TargetPrice } from "./TargetPrice";
+import { usePurchaseForm } from "./_hooks/usePurchaseForm";
+import { TargetPrice } from "./_components/TargetPrice";
 
 /** Asks for the purchase price of a wishlist item and moves it to the collection. */
 export function PurchaseSheet({
