@@ -15,7 +15,7 @@ import {
 import { RecommendationCard } from "./_components/RecommendationCard";
 import { useRecommendations } from "./_hooks/useRecommendations";
 import type { Candidate } from "./_lib/candidates";
-import { getDismissalKeys } from "./_lib/listRecommendations";
+import { getDismissalKeys } from "./_lib/dismissals";
 
 type SectionName = "bySeries" | "byTag";
 type ListRow = Candidate | SectionName | "showMore";

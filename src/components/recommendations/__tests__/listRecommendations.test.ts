@@ -3,11 +3,8 @@ import { blankItem } from "@rafta/core/item";
 import { beforeEach, describe, expect, it } from "vitest";
 import { openArchive } from "@/lib/archive";
 import { memoryStorage } from "../../../../test/standIns/memoryStorage";
-import {
-  getDismissalKeys,
-  listRecommendations,
-  listTopTags,
-} from "../_lib/listRecommendations";
+import { getDismissalKeys } from "../_lib/dismissals";
+import { listRecommendations, listTopTags } from "../_lib/listRecommendations";
 
 const SUGGESTION = {
   id: "tale-1",

@@ -1,42 +1,55 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { ItemRow } from "@/components/shelf";
-import { Button, IconButton, Text } from "@/ui";
-import { useRecommendationActions } from "../_hooks/useRecommendations";
+import { ItemSummary } from "@/components/shelf";
+import { space, themedStyles } from "@/theme";
+import { Button, Card, IconButton, Row, Text } from "@/ui";
+import { useRecommendationActions } from "../_hooks/useRecommendationActions";
 import type { Candidate } from "../_lib/candidates";
 
 export function RecommendationCard({ candidate }: { candidate: Candidate }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { addToWishlist, dismissCandidate } =
     useRecommendationActions(candidate);
   const { item, reason } = candidate;
   return (
-    <ItemRow
-      item={item}
-      end={
+    <Card testID="item-card" style={styles.card}>
+      <ItemSummary item={item}>
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {t(`recommendations.reasons.${reason.kind}`, { name: reason.name })}
+        </Text>
+      </ItemSummary>
+      <Row style={styles.actions}>
+        <Button
+          compact
+          kind="quiet"
+          icon="heart-outline"
+          label={t("recommendations.add")}
+          aria-label={`${t("recommendations.add")}: ${item.title}`}
+          onPress={addToWishlist}
+          style={styles.addButton}
+        />
         <IconButton
           icon="close"
           color="muted"
           label={`${t("recommendations.dismiss")}: ${item.title}`}
           onPress={dismissCandidate}
-          style={styles.alignStart}
         />
-      }
-    >
-      <Text variant="small" color="muted" numberOfLines={2}>
-        {t(`recommendations.reasons.${reason.kind}`, { name: reason.name })}
-      </Text>
-      <Button
-        compact
-        kind="secondary"
-        icon="heart-outline"
-        label={t("recommendations.add")}
-        aria-label={`${t("recommendations.add")}: ${item.title}`}
-        onPress={addToWishlist}
-        style={styles.alignStart}
-      />
-    </ItemRow>
+      </Row>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ alignStart: { alignSelf: "flex-start" } });
+const useStyles = themedStyles(({ colors }) => ({
+  card: {
+    gap: space.sm,
+    marginBottom: space.sm,
+    padding: space.sm,
+    paddingBottom: 0,
+  },
+  actions: {
+    justifyContent: "space-between",
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  addButton: { flexShrink: 1 },
+}));

@@ -1,10 +1,4 @@
-import {
-  itemFieldsSchema,
-  numberOf,
-  seriesKey,
-  seriesOf,
-} from "@rafta/core/item";
-import { numberKey } from "@rafta/core/numbering";
+import { itemFieldsSchema } from "@rafta/core/item";
 import { TOP_TAGS, type Suggestion } from "@rafta/core/recommendations";
 import type { Language } from "@rafta/core/text";
 import type { Archive } from "@/lib/archive";
@@ -13,6 +7,7 @@ import {
   createTagCandidate,
   type Candidate,
 } from "./candidates";
+import { getDismissalKeys } from "./dismissals";
 import { isInArchive } from "./matching";
 
 interface Options {
@@ -32,21 +27,6 @@ export function listTopTags(archive: Archive): string[] {
       // The request separates tags with commas, and an imported tag can contain one.
       .filter((tag) => !tag.includes(","))
   );
-}
-
-/**
- * The keys that identify `candidate`. A dismissal stores all of them, so the
- * item cannot reappear for a different reason. The series key omits the maker,
- * so a dismissal survives an edit of the publisher.
- */
-export function getDismissalKeys({ item, suggestionId }: Candidate): string[] {
-  const series = seriesOf(item);
-  const number = numberOf(item);
-  const keys = suggestionId ? [`suggestion\n${suggestionId}`] : [];
-  if (series && number) {
-    keys.push(seriesKey({ ...series, maker: null }) + numberKey(number));
-  }
-  return keys;
 }
 
 /** Excludes candidates that are owned, on the wishlist, dismissed or duplicates of an earlier one. */

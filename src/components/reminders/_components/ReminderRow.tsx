@@ -23,7 +23,7 @@ export function ReminderRow({ reminder, item }: Props) {
   const { id, itemId, note, fireAt, done } = reminder;
   const isDue = useIsDue(fireAt);
   const dateTime = `${formatDate(fireAt, language)}, ${formatTime(fireAt, language)}`;
-  const name = item?.title ?? (note || dateTime);
+  const title = item?.title ?? (note || t("reminders.defaultTitle"));
   const textColor = done ? "muted" : "text";
 
   const toggleDone = () =>
@@ -42,18 +42,16 @@ export function ReminderRow({ reminder, item }: Props) {
 
   const details = (
     <>
-      {item && (
-        <Text variant="strong" color={textColor} numberOfLines={2}>
-          {item.title}
-        </Text>
-      )}
-      {note !== "" && (
-        <Text variant={item ? "small" : "body"} color={textColor}>
+      <Text variant="strong" color={textColor} numberOfLines={item && 2}>
+        {title}
+      </Text>
+      {item && note !== "" && (
+        <Text variant="small" color={textColor}>
           {note}
         </Text>
       )}
       <Row wrap>
-        <Text variant={item || note ? "caption" : "body"} color="muted">
+        <Text variant="caption" color="muted">
           {dateTime}
         </Text>
         {isDue && !done && <Pill tint="warning" label={t("reminders.due")} />}
@@ -68,7 +66,7 @@ export function ReminderRow({ reminder, item }: Props) {
         aria-checked={done}
         icon={done ? "checkmark-circle" : "ellipse-outline"}
         color={done ? "success" : "muted"}
-        label={t("reminders.finishLabel", { name })}
+        label={t("reminders.finishLabel", { title })}
         onPress={toggleDone}
       />
       {item ? (
@@ -84,7 +82,7 @@ export function ReminderRow({ reminder, item }: Props) {
       <IconButton
         icon="trash-outline"
         color="muted"
-        label={t("reminders.removeLabel", { name })}
+        label={t("reminders.removeLabel", { title })}
         onPress={removeReminder}
       />
     </Card>

@@ -1,0 +1,42 @@
+import { randomUUID } from "expo-crypto";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { useArchive } from "@/hooks/useArchive";
+import { useDevice } from "@/hooks/useDevice";
+import { write } from "@/hooks/write";
+import type { Candidate } from "../_lib/candidates";
+import { dismissedKeysSlot, getDismissalKeys } from "../_lib/dismissals";
+
+export function useRecommendationActions(candidate: Candidate) {
+  const { t } = useTranslation();
+  const { kept } = useDevice();
+  const archive = useArchive();
+  const isSaving = useRef(false);
+  const { title } = candidate.item;
+
+  async function addToWishlist() {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    const item = { ...candidate.item, id: randomUUID() };
+    await write(
+      () => archive.saveRecords({ items: [item] }),
+      t("recommendations.added", { title }),
+    );
+    isSaving.current = false;
+  }
+
+  async function dismissCandidate() {
+    const keys = getDismissalKeys(candidate);
+    const listOtherKeys = () =>
+      kept.get(dismissedKeysSlot).filter((key) => !keys.includes(key));
+    await write(
+      async () => {
+        await kept.set(dismissedKeysSlot, [...listOtherKeys(), ...keys]);
+        return () => kept.set(dismissedKeysSlot, listOtherKeys());
+      },
+      t("recommendations.dismissed", { title }),
+    );
+  }
+
+  return { addToWishlist, dismissCandidate };
+}
