@@ -28,7 +28,7 @@ export interface ServerServices {
   log: { write(line: string): void };
 }
 
-/** Routes that take more state a limit of their own. */
+/** The default. /sync and /media set their own `bodyLimit`. */
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
@@ -51,11 +51,12 @@ export async function buildServer(services: ServerServices) {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_request, reply) =>
-    refuse(reply, "notFound", "There is no such route."),
+    refuse(reply, "notFound", "Route not found."),
   );
   app.decorateRequest("accountId", "");
 
   await app.register(rateLimit, {
+    global: false,
     max: settings.REQUESTS_PER_MINUTE,
     timeWindow: 60_000,
     addHeadersOnExceeding: {
@@ -66,9 +67,12 @@ export async function buildServer(services: ServerServices) {
     errorResponseBuilder: (_request, { max, after }) =>
       new Refusal(
         "tooManyRequests",
-        `The limit is ${max} requests a minute. Try again in ${after}.`,
+        `Rate limit of ${max} requests per minute exceeded. Retry in ${after}.`,
       ),
   });
+
+  // A root hook runs before authentication and on unknown routes, unlike `global`.
+  app.addHook("onRequest", app.rateLimit());
 
   const jobs = createJobs(database.pool, app.log);
   app.addHook("onClose", jobs.stop);
@@ -93,14 +97,14 @@ export async function buildServer(services: ServerServices) {
   app.register(catalogueRoutes, context);
   app.register(async (scope) => {
     await scope.register(helmet);
-    for (const subject of [
+    for (const routes of [
       accounts.routes,
       syncRoutes,
       mediaRoutes,
       newsRoutes,
       recommendationsRoutes,
     ]) {
-      scope.register(subject, context);
+      scope.register(routes, context);
     }
   });
 

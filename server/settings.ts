@@ -29,8 +29,14 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 export const productionSettingsSchema = settingsSchema.extend({
-  SMTP_URL: text.regex(/^smtps?:\/\//, "must begin smtp:// or smtps://"),
-  MAIL_FROM: text.includes("@", "must hold an email address"),
+  SMTP_URL: text.pipe(
+    z.url({
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error: "must be an smtp:// or smtps:// URL",
+    }),
+  ),
+  MAIL_FROM: text.includes("@", "must contain an email address"),
 });
 
 /** An empty variable counts as unset. The error names settings, never their values. */

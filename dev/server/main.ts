@@ -2,7 +2,7 @@ import "../loadEnv";
 import cors from "@fastify/cors";
 import { buildServer } from "../../server/buildServer";
 import { migrateDatabase, openDatabase } from "../../server/database";
-import { serve } from "../../server/serve";
+import { startServer } from "../../server/startServer";
 import { loadSampleCatalogue } from "./catalogue";
 import { createDatabaseIfMissing, describeLocalFailure } from "./localDatabase";
 import { loadLogins } from "./logins";
@@ -35,7 +35,7 @@ try {
     maxAge: 3600,
   });
   server.app.addHook("onClose", () => feeds.close());
-  console.log(`Rafta's server is at ${await serve(server, services)}`);
+  console.log(`Rafta's server is at ${await startServer(server, services)}`);
 } catch (error) {
   console.error(describeLocalFailure(error));
   process.exit(1);
