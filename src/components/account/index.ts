@@ -1,2 +1,3 @@
 export { AccountScreen } from "./AccountScreen";
+export { DeleteAccountScreen } from "./DeleteAccountScreen";
 export { PasswordResetScreen, SignUpScreen } from "./EmailCodeScreen";

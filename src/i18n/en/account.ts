@@ -13,12 +13,12 @@ export const account = {
     forgotPassword: "Forgot password?",
     noAccount: "New to Rafta?",
     revoked:
-      "You have been signed out. Your collection is still on this device; sign in to sync it again.",
+      "You have been signed out. Your collection is still on this phone; sign in to sync it again.",
   },
   signedInAs: "Signed in as",
   signOut: {
     submit: "Sign out",
-    hint: "Your collection stays on this device when you sign out.",
+    hint: "Your collection stays on this phone when you sign out.",
     failed: "Could not sign out. Try again.",
   },
   signup: {
@@ -53,10 +53,8 @@ export const account = {
     warning:
       "This permanently deletes your account and every item, photo and reminder backed up in it.",
     eraseDevice: "Also erase this device",
-    keepDetail:
-      "Your collection stays here. Any missing photos are downloaded first.",
     eraseDetail:
-      "Every item, photo and reminder on this device is deleted too.",
+      "Unless you tick this, your collection and its photos stay on this device.",
     confirmTitle: "Delete your account?",
     confirmKeep:
       "Your backup cannot be brought back. Your collection stays on this device.",

@@ -15,12 +15,12 @@ export const account: typeof english = {
     forgotPassword: "Şifremi unuttum",
     noAccount: "Hesabın yok mu?",
     revoked:
-      "Oturumun kapandı. Koleksiyonun bu cihazda duruyor; eşitlemek için yeniden giriş yap.",
+      "Oturumun kapandı. Koleksiyonun bu telefonda duruyor; eşitlemek için yeniden giriş yap.",
   },
   signedInAs: "Giriş yapılan hesap",
   signOut: {
     submit: "Çıkış yap",
-    hint: "Çıkış yaptığında koleksiyonun bu cihazda kalır.",
+    hint: "Çıkış yaptığında koleksiyonun bu telefonda kalır.",
     failed: "Çıkış yapılamadı. Tekrar dene.",
   },
   signup: {
@@ -56,9 +56,8 @@ export const account: typeof english = {
     warning:
       "Hesabın ve içinde yedeklenen tüm parçalar, fotoğraflar ve hatırlatıcılar kalıcı olarak silinir.",
     eraseDevice: "Bu cihazdaki verileri de sil",
-    keepDetail: "Koleksiyonun burada kalır. Önce eksik fotoğraflar indirilir.",
     eraseDetail:
-      "Bu cihazdaki tüm parçalar, fotoğraflar ve hatırlatıcılar da silinir.",
+      "İşaretlemezsen koleksiyonun ve fotoğrafların bu cihazda kalır.",
     confirmTitle: "Hesabın silinsin mi?",
     confirmKeep: "Yedeğin geri getirilemez. Koleksiyonun bu cihazda kalır.",
     confirmErase:

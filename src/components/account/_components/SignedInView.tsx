@@ -1,6 +1,6 @@
 import type { Account } from "@rafta/core/accounts";
 import { useTranslation } from "react-i18next";
-import { SyncStatus } from "@/components/sync";
+import { SyncStatus, useSignOutConfirmation } from "@/components/sync";
 import { useApi } from "@/hooks/useApi";
 import { Button, Card, Column, showSnack, Text } from "@/ui";
 import { AccountSummary } from "./AccountSummary";
@@ -8,8 +8,10 @@ import { AccountSummary } from "./AccountSummary";
 export function SignedInView({ account }: { account: Account }) {
   const { t } = useTranslation();
   const { session } = useApi();
+  const confirmSignOut = useSignOutConfirmation();
 
   async function signOut() {
+    if (!(await confirmSignOut())) return;
     try {
       await session.signOut();
     } catch {
