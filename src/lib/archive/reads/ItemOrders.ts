@@ -95,16 +95,6 @@ export class ItemOrders {
     );
   }
 
-  /** The rows whose title has the same sort key as `title`. */
-  findRowsByTitle(title: string): number[] {
-    const key = sortKey(title, this.language);
-    const rows = this.indexes.title.getRows();
-    return rows.slice(
-      findPartitionPoint(rows, (row) => this.getTitleKey(row) < `${key}\t`),
-      findPartitionPoint(rows, (row) => this.getTitleKey(row) < `${key}\n`),
-    );
-  }
-
   /** Computes the sort keys of changed titles without blocking, so that the next read is quick. */
   async prepareTitleKeys(): Promise<void> {
     if (!this.indexes.title.isSnapshotDue()) return;

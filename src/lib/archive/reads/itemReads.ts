@@ -3,7 +3,7 @@ import { CONDITIONS, ITEM_TYPES } from "@rafta/core/item";
 import type { Item } from "@rafta/core/records";
 import { caseless } from "@rafta/core/text";
 import type { Category } from "../storage/categories";
-import { splitList, type ItemTable } from "../storage/itemColumns";
+import { hashTitle, splitList, type ItemTable } from "../storage/itemColumns";
 import { ROW_STATE } from "../storage/Table";
 import { findRows, getRecordById, getRecords } from "../storage/tables";
 import type { Archive, Query, Sort, Summary, Totals } from "../types";
@@ -114,9 +114,10 @@ export function createItemReads(table: ItemTable, orders: ItemOrders) {
       createListing(table, orders.findRowsInProductRange(from, to)),
 
     findItemsByTitle: (title) =>
-      getRecords(table, orders.findRowsByTitle(title)).filter(
-        (item) => caseless(item.title) === caseless(title),
-      ),
+      getRecords(
+        table,
+        findRows(table.columns.titleHash, hashTitle(title)),
+      ).filter((item) => caseless(item.title) === caseless(title)),
 
     async listItemsWithPhotos() {
       const items: Pick<Item, "id" | "photoIds">[] = [];

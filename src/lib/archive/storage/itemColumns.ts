@@ -2,11 +2,12 @@ import { productKey } from "@rafta/core/codes";
 import { priceOf, type ItemFields } from "@rafta/core/item";
 import { toCents } from "@rafta/core/money";
 import type { Item } from "@rafta/core/records";
+import { caseless } from "@rafta/core/text";
 import { buildSearchText } from "../searchText";
 import { getCategoryIndex, NO_CATEGORY, type Category } from "./categories";
 import type { DerivedColumns, Table } from "./Table";
 
-/** Stands for a missing price or release date. */
+/** A missing value in a numeric column. */
 export const NO_VALUE = -1;
 
 /** What queries need from an item, so that they decode only the records they return. */
@@ -21,6 +22,8 @@ const EMPTY_VALUES = {
   createdAt: 0,
   /** YYYYMMDD, with zeros for an unknown month or day. */
   released: NO_VALUE,
+  /** See `hashTitle`. */
+  titleHash: NO_VALUE,
   productKey: "",
   /** A JSON array of the `LABEL_FIELDS`. Items of one series mostly share it. */
   labels: "",
@@ -55,6 +58,18 @@ export function encodeCurrency(currency: string): number {
 
 export function decodeCurrency(encodedCurrency: number): string {
   return encodedCurrency.toString(36).toUpperCase();
+}
+
+const HASH_MODULUS = 99_991;
+
+/** A polynomial hash that is equal for titles that differ only in case. */
+export function hashTitle(title: string): number {
+  const text = caseless(title);
+  let hash = 0;
+  for (let index = 0; index < text.length; index++) {
+    hash = (hash * 31 + text.charCodeAt(index)) % HASH_MODULUS;
+  }
+  return hash;
 }
 
 /** The price that lists show, sort by and add up. */
@@ -108,6 +123,7 @@ function deriveValues(item: Item): typeof EMPTY_VALUES {
       releaseDate === null
         ? NO_VALUE
         : Number(releaseDate.replace(/-/g, "").padEnd(8, "0")),
+    titleHash: hashTitle(item.title),
     productKey: itemProductKey,
     labels: JSON.stringify(LABEL_FIELDS.map((field) => item[field])),
     tags,
