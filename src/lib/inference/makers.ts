@@ -12,6 +12,9 @@ import { majority, type Shelf } from "./evidence";
 /** Enough to find a majority, at the same cost under a prefix of any size. */
 const SAMPLE_SIZE = 41;
 
+/** Newsstand prefixes that appear on the comics of several publishers. */
+const DISTRIBUTOR_PREFIXES = ["0070989", "0074470"];
+
 function sample(listing: Listing<ItemFields>): ItemFields[] {
   if (listing.length <= SAMPLE_SIZE) return listing.slice(0, listing.length);
   return Array.from({ length: SAMPLE_SIZE }, (_, step) => {
@@ -22,7 +25,7 @@ function sample(listing: Listing<ItemFields>): ItemFields[] {
 
 function findMakerInArchive(shelf: Shelf, gtin13: string, type: ItemType) {
   const prefix = makerPrefix(gtin13);
-  if (!prefix) return null;
+  if (!prefix || DISTRIBUTOR_PREFIXES.includes(prefix)) return null;
   const items = shelf.findItemsInProductRange(
     prefix.padEnd(13, "0"),
     prefix.padEnd(13, "9"),
