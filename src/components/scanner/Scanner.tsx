@@ -1,9 +1,8 @@
-import { openSettings } from "expo-linking";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { themedStyles } from "@/theme";
-import { Button, EmptyState, showSnack } from "@/ui";
+import { Button, EmptyState, openAppSettings } from "@/ui";
 import { Viewfinder } from "./_components/Viewfinder";
 import type { ScanOptions } from "./_hooks/useBarcodeEvents";
 import { useCameraAccess } from "./_hooks/useCameraAccess";
@@ -13,20 +12,16 @@ const COMPACT_HEIGHT = 200;
 interface Props extends ScanOptions {
   /** Renders a short preview above other content, and nothing if the camera is unavailable. */
   isCompact?: boolean;
+  /** Drawn over the top of the preview. */
+  children?: ReactNode;
 }
 
 /** A barcode scanner that fills its parent. The camera runs only while the screen is visible. */
-export function Scanner({ isCompact, ...scanOptions }: Props) {
+export function Scanner({ isCompact, children, ...scanOptions }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { permission, requestPermission, isVisible } = useCameraAccess();
   const [hasMountError, setHasMountError] = useState(false);
-
-  function openAppSettings() {
-    openSettings().catch(() =>
-      showSnack({ message: t("scanner.settingsUnavailable") }),
-    );
-  }
 
   function renderError(reason: "denied" | "failed", action: ReactNode) {
     if (isCompact) return null;
@@ -75,6 +70,7 @@ export function Scanner({ isCompact, ...scanOptions }: Props) {
           onMountError={() => setHasMountError(true)}
         />
       )}
+      {children}
     </View>
   );
 }

@@ -1,12 +1,11 @@
 import type { ItemType } from "@rafta/core/item";
 import { useTranslation } from "react-i18next";
 import { Button, Sheet } from "@/ui";
-import { useFirstScan } from "./_hooks/useFirstScan";
+import { useSingleScan } from "./_hooks/useSingleScan";
 import { Scanner } from "./Scanner";
 
 interface Props {
   type: ItemType;
-  /** Called at most once. */
   onScan(code: string): void;
   onClose(): void;
 }
@@ -14,7 +13,7 @@ interface Props {
 /** Scans one code for a form's Code field. */
 export function ScannerSheet({ type, onScan, onClose }: Props) {
   const { t } = useTranslation();
-  const handleScan = useFirstScan(onScan);
+  const handleScan = useSingleScan(onScan);
   return (
     <Sheet
       fixed

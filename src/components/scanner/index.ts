@@ -1,4 +1,4 @@
 export type { Scan } from "./_hooks/useBarcodeEvents";
-export { useFirstScan } from "./_hooks/useFirstScan";
+export { useSingleScan } from "./_hooks/useSingleScan";
 export { Scanner } from "./Scanner";
 export { ScannerSheet } from "./ScannerSheet";

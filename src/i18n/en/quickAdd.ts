@@ -1,1 +1,106 @@
-export const quickAdd = {};
+export const quickAdd = {
+  add: {
+    status: { owned: "To collection", wishlist: "To wishlist" },
+    typeHeading: "What are you adding?",
+    methodHeading: "How?",
+    scanDetail: "One barcode or a whole stack",
+    typeCodeDetail: "ISBN, EAN or UPC",
+    manual: "Manual",
+    manualDetail: "One item or a whole run",
+  },
+  keepScanning: "Keep scanning",
+  keepScanningDetail: "Add a whole stack at once",
+  issuePlaceholder: "Number on the cover",
+  volumeWarning: "Volume takes only a whole number, so this stays out of it.",
+  typeCode: {
+    lookUp: "Look up",
+    hint: "The digits under the barcode. You can also paste, or use a Bluetooth scanner.",
+    comicHint:
+      "The digits under the barcode. On a comic, add the five small ones beside it.",
+    checksumWarning:
+      "These digits fail their checksum. Check for a typo, or go on anyway.",
+    useLetters: "Type letters",
+    useDigits: "Type digits",
+  },
+  tray: {
+    count: "{count, plural, one {# scan} other {# scans}} in the tray",
+    full: "The tray is full at {count} scans. Review and add them to go on.",
+    editHint: "Edits this scan",
+    remove: "Remove {title}",
+    clear: "Empty the tray",
+    removed: "{count, plural, one {# scan} other {# scans}} removed",
+  },
+  badges: {
+    matched: "Matched",
+    suggested: "Suggested",
+    edited: "Edited",
+    loading: "Looking up…",
+    needsIssue: "Needs its issue",
+    needsTitle: "Needs a title",
+    owned: "Already owned",
+    wishlist: "Already on wishlist",
+    repeated: "Scanned again",
+    invalidCode: "Check the digits",
+  },
+  duplicate: {
+    label: "Same code",
+    existing: "Same code as {title}",
+  },
+  review: {
+    title: "Review",
+    applyToAll: "Apply to all",
+    applyToAllDetail: "Condition, price and tags",
+    priceHint: "For each item",
+    offline:
+      "No connection. The remaining codes will be looked up when it is back.",
+    untitled:
+      "{count, plural, one {# scan has no title yet and stays} other {# scans have no title yet and stay}} in the tray",
+    add: "Add {count, plural, one {# item} other {# items}}",
+    added: "{count, plural, one {# item} other {# items}} added",
+    emptyTitle: "The tray is empty",
+    emptyMessage:
+      "With Keep scanning on, every barcode lands here until you add them all.",
+  },
+  check: {
+    title: "Scan to check",
+    verdicts: {
+      owned: "You own this",
+      wishlist: "On your wishlist",
+      probablyOwned: "You may own this",
+      probablyWishlist: "This may be a wishlist item",
+      series: "Which issue is it?",
+      assortment: "Several items share this code",
+      issueMissing: "No item has this issue",
+      none: "No item has this code",
+    },
+    caveats: {
+      similar:
+        "The name matches, but the code does not prove it. It could be another edition.",
+      series: "Every issue of the series has this barcode.",
+      assortment: "Compare what you are holding with the items below.",
+      otherCover: "You have this issue with another cover or printing.",
+      loading: "Looking it up, to check the items you entered by hand…",
+      notFound:
+        "If you entered it by hand, attach the code to find it next time.",
+      unreachable:
+        "You are offline, so an item entered without its code may be missed.",
+    },
+    ownedNumbers: "You have {numbers} in this series",
+    copies: "{count, plural, one {# copy} other {# copies}}",
+    copyAdded: "Another copy of {title} added",
+    addToCollection: "Add to collection",
+    addToWishlist: "Add to wishlist",
+    addDifferent: "Add a different one",
+    showMore: "Show more",
+  },
+  attach: {
+    title: "Attach the code to an item",
+    toItem: "Attach the code to {title}",
+    done: "Code attached to {title}",
+    emptyTitle: "No items match",
+    emptyMessage: "Try fewer words, or add it as a new item.",
+    replaceTitle: "Replace its code?",
+    replaceMessage: "{title} already has the code {code}.",
+    replace: "Replace code",
+  },
+};

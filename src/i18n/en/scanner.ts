@@ -6,8 +6,6 @@ export const scanner = {
   torch: "Torch",
   allow: "Allow camera",
   openSettings: "Open Settings",
-  settingsUnavailable:
-    "Open your device’s settings and allow the camera for Rafta.",
   denied: {
     title: "Rafta needs the camera to scan",
     message:

@@ -1,3 +1,106 @@
 import type { quickAdd as english } from "../en/quickAdd";
 
-export const quickAdd: typeof english = {};
+export const quickAdd: typeof english = {
+  add: {
+    status: { owned: "Koleksiyona", wishlist: "İstek listesine" },
+    typeHeading: "Ne ekliyorsun?",
+    methodHeading: "Nasıl?",
+    scanDetail: "Tek barkod ya da bütün raf",
+    typeCodeDetail: "ISBN, EAN ya da UPC",
+    manual: "Elle gir",
+    manualDetail: "Tek parça ya da bütün seri",
+  },
+  keepScanning: "Art arda tara",
+  keepScanningDetail: "Hepsini tek seferde ekle",
+  issuePlaceholder: "Kapaktaki numara",
+  volumeWarning:
+    "Cilt yalnızca tam sayı olabilir; bu değer o alana kaydedilmez.",
+  typeCode: {
+    lookUp: "Sorgula",
+    hint: "Barkodun altındaki rakamlar. Yapıştırabilir ya da Bluetooth okuyucu kullanabilirsin.",
+    comicHint:
+      "Barkodun altındaki rakamlar. Fasikülde yanındaki beş küçük rakamı da ekle.",
+    checksumWarning:
+      "Kontrol basamağı tutmuyor. Rakamları gözden geçir ya da böyle devam et.",
+    useLetters: "Harf yaz",
+    useDigits: "Rakam yaz",
+  },
+  tray: {
+    count: "Sepette {count, number} barkod var",
+    full: "Sepet {count} barkodla doldu. Devam etmek için bunları inceleyip ekle.",
+    editHint: "Bu barkodun bilgilerini düzenler",
+    remove: "Çıkar: {title}",
+    clear: "Sepeti boşalt",
+    removed: "{count, number} barkod çıkarıldı",
+  },
+  badges: {
+    matched: "Eşleşti",
+    suggested: "Öneri",
+    edited: "Düzenlendi",
+    loading: "Aranıyor…",
+    needsIssue: "Sayısı eksik",
+    needsTitle: "Başlığı eksik",
+    owned: "Sende zaten var",
+    wishlist: "Zaten istek listende",
+    repeated: "Tekrar tarandı",
+    invalidCode: "Rakamları kontrol et",
+  },
+  duplicate: {
+    label: "Aynı kod",
+    existing: "Aynı kod: {title}",
+  },
+  review: {
+    title: "İncele",
+    applyToAll: "Hepsine uygula",
+    applyToAllDetail: "Kondisyon, fiyat, etiket",
+    priceHint: "Parça başına",
+    offline: "Bağlantı yok. Kalan kodlar bağlantı gelince sorgulanacak.",
+    untitled: "Başlığı olmayan {count, number} barkod sepette kalacak",
+    add: "{count, number} parça ekle",
+    added: "{count, number} parça eklendi",
+    emptyTitle: "Sepet boş",
+    emptyMessage:
+      "Art arda taradığın barkodlar, sen hepsini ekleyene kadar burada bekler.",
+  },
+  check: {
+    title: "Bende var mı?",
+    verdicts: {
+      owned: "Bu sende var",
+      wishlist: "İstek listende",
+      probablyOwned: "Bu sende olabilir",
+      probablyWishlist: "İstek listende olabilir",
+      series: "Kaçıncı sayı?",
+      assortment: "Bu kod birçok üründe ortak",
+      issueMissing: "Bu sayı kayıtlı değil",
+      none: "Bu kodla kayıtlı parça yok",
+    },
+    caveats: {
+      similar:
+        "Adı tutuyor ama kod bunu kanıtlamıyor. Başka bir baskı olabilir.",
+      series: "Serinin bütün sayılarında aynı barkod var.",
+      assortment: "Elindekini aşağıdaki parçalarla karşılaştır.",
+      otherCover: "Bu sayının başka bir kapağı ya da baskısı kayıtlı.",
+      loading: "Elle girdiğin parçalara da bakmak için sorgulanıyor…",
+      notFound:
+        "Elle girdiysen kodu o parçaya bağla, bir dahaki sefere bulunsun.",
+      unreachable: "Çevrimdışısın; kodsuz girdiğin bir parça gözden kaçabilir.",
+    },
+    ownedNumbers: "Bu seriden sende olanlar: {numbers}",
+    copies: "{count, number} adet",
+    copyAdded: "Bir adet daha eklendi: {title}",
+    addToCollection: "Koleksiyona ekle",
+    addToWishlist: "İstek listesine ekle",
+    addDifferent: "Farklı bir tane ekle",
+    showMore: "Daha fazla göster",
+  },
+  attach: {
+    title: "Kodu bir parçaya bağla",
+    toItem: "Kodu bağla: {title}",
+    done: "Kod bağlandı: {title}",
+    emptyTitle: "Eşleşen parça yok",
+    emptyMessage: "Daha az kelimeyle dene ya da yeni parça olarak ekle.",
+    replaceTitle: "Kodu değiştirilsin mi?",
+    replaceMessage: "{title} için kayıtlı kod: {code}.",
+    replace: "Kodu değiştir",
+  },
+};

@@ -8,7 +8,6 @@ export const scanner: typeof english = {
   torch: "Fener",
   allow: "Kameraya izin ver",
   openSettings: "Ayarları aç",
-  settingsUnavailable: "Cihazının ayarlarını açıp Rafta’ya kamera izni ver.",
   denied: {
     title: "Taramak için kamera izni gerekiyor",
     message:

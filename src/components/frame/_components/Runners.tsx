@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { ProRunner } from "@/components/pro";
+import { TrayRunner } from "@/components/quick-add";
 import { ReminderRunner } from "@/components/reminders";
 import { SnapshotRunner } from "@/components/stats";
 import { SyncRunner } from "@/components/sync";
@@ -26,6 +27,7 @@ export function Runners() {
       <LanguageRunner />
       <ProRunner />
       <ReminderRunner />
+      <TrayRunner />
       <SnapshotRunner />
       <SyncRunner />
     </>

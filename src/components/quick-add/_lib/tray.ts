@@ -1,22 +1,25 @@
 import { CONDITIONS, ITEM_TYPES, STATUSES } from "@rafta/core/item";
 import { lookupResultSchema } from "@rafta/core/lookup";
+import { photoSchema } from "@rafta/core/records";
 import { z } from "zod";
 import { slot, type Kept } from "@/lib/kept";
 
-export const TRAY_LIMIT = 500;
+/** Keeps the tray, which is one storage entry, far below Android's 2 MB limit. */
+export const MAX_TRAY_ROWS = 500;
 
-const rowSchema = z.object({
-  /** Also the id of the item that the row becomes. */
+const trayRowSchema = z.object({
+  /** Also the id of the item that the row creates. */
   id: z.uuid(),
   code: z.string(),
+  /** The type selected on the Add tab, used if nothing else identifies the code's type. */
   type: z.enum(ITEM_TYPES),
   status: z.enum(STATUSES),
-  answer: z.union([
-    z.enum(["waiting", "unreachable", "unknown"]),
-    lookupResultSchema,
-  ]),
-  /** What the person entered, which no later answer replaces. */
-  typed: z
+  lookupStatus: z.enum(["pending", "done", "unreachable"]),
+  match: lookupResultSchema.nullable(),
+  /** The stored photo of `match.coverUrl`. */
+  cover: photoSchema.pick({ id: true, width: true, height: true }).nullable(),
+  /** User input, which takes precedence over the lookup and inference. */
+  edits: z
     .object({
       type: z.enum(ITEM_TYPES),
       title: z.string(),
@@ -25,57 +28,91 @@ const rowSchema = z.object({
       maker: z.string(),
     })
     .partial(),
-  choice: z.enum(["copy", "separate"]).nullable(),
-  /** Set while the row is being added: it has arrived once this item has this quantity. */
-  arrival: z.object({ itemId: z.uuid(), quantity: z.int() }).nullable(),
+  duplicateAction: z.enum(["addCopy", "saveSeparately"]).nullable(),
+  /** Set during a save. The row is saved once item `itemId` has at least `quantity` copies. */
+  pendingSave: z.object({ itemId: z.uuid(), quantity: z.int() }).nullable(),
 });
-export type TrayRow = z.infer<typeof rowSchema>;
-export type Scanned = Pick<TrayRow, "id" | "code" | "type" | "status">;
+export type TrayRow = z.infer<typeof trayRowSchema>;
 
-/** In the order they were scanned. */
-export const TRAY = slot("tray", z.array(rowSchema), []);
+/** Rows in scan order. */
+export const traySlot = slot("tray", z.array(trayRowSchema), []);
 
-const forAllSchema = z.object({
-  condition: z.enum(CONDITIONS).nullable(),
-  /** As typed. */
-  price: z.string(),
-  tags: z.array(z.string()),
-});
-export type ForAll = z.infer<typeof forAllSchema>;
+/** The values that Review applies to every row. `priceText` is unparsed. */
+export const batchInputSlot = slot(
+  "trayBatchInput",
+  z.object({
+    condition: z.enum(CONDITIONS).nullable(),
+    priceText: z.string(),
+    /** Null uses the default currency. */
+    currency: z.string().nullable(),
+    tags: z.array(z.string()),
+  }),
+  { condition: null, priceText: "", currency: null, tags: [] },
+);
 
-export const FOR_ALL = slot("trayForAll", forAllSchema, {
-  condition: null,
-  price: "",
-  tags: [],
-});
-
-export function changeRows(kept: Kept, change: (rows: TrayRow[]) => TrayRow[]) {
-  return kept.set(TRAY, change(kept.get(TRAY)));
+export function updateRows(kept: Kept, update: (rows: TrayRow[]) => TrayRow[]) {
+  return kept.set(traySlot, update(kept.get(traySlot)));
 }
 
-export function changeRow(kept: Kept, id: string, change: Partial<TrayRow>) {
-  return changeRows(kept, (rows) =>
-    rows.map((row) => (row.id === id ? { ...row, ...change } : row)),
+export function updateRow(kept: Kept, id: string, changes: Partial<TrayRow>) {
+  return updateRows(kept, (rows) =>
+    rows.map((row) => (row.id === id ? { ...row, ...changes } : row)),
   );
 }
 
-export function dropInTray(kept: Kept, scanned: Scanned) {
-  return changeRows(kept, (rows) => [
-    ...rows,
-    { ...scanned, answer: "waiting", typed: {}, choice: null, arrival: null },
+const PENDING_LOOKUP = {
+  lookupStatus: "pending",
+  match: null,
+  cover: null,
+} as const;
+
+/** Replaces a row's code and queues a new lookup for it. */
+export function replaceRowCode(kept: Kept, id: string, code: string) {
+  return updateRow(kept, id, { code, ...PENDING_LOOKUP });
+}
+
+export async function appendRow(
+  kept: Kept,
+  scan: Pick<TrayRow, "id" | "code" | "type" | "status">,
+) {
+  const isNewBatch = kept.get(traySlot).length === 0;
+  await Promise.all([
+    // The previous batch's price and condition must not carry over.
+    isNewBatch && kept.set(batchInputSlot, batchInputSlot.initial),
+    updateRows(kept, (rows) => [
+      ...rows,
+      {
+        ...scan,
+        ...PENDING_LOOKUP,
+        edits: {},
+        duplicateAction: null,
+        pendingSave: null,
+      },
+    ]),
   ]);
 }
 
-/** Puts rows back where they stood in `before`, ahead of whatever was scanned since. */
-export function returnToTray(
+/** Reinserts `removedRows` in their `previousRows` order, before any row scanned since. */
+export function restoreRows(
   kept: Kept,
-  returning: readonly TrayRow[],
-  before: readonly TrayRow[],
+  removedRows: readonly TrayRow[],
+  previousRows: readonly TrayRow[],
 ) {
-  const places = new Map(before.map(({ id }, place) => [id, place]));
-  const placeOf = ({ id }: TrayRow) => places.get(id) ?? before.length;
-  return changeRows(kept, (rows) => {
-    const byId = new Map([...returning, ...rows].map((row) => [row.id, row]));
-    return [...byId.values()].sort((a, b) => placeOf(a) - placeOf(b));
+  const indexById = new Map(previousRows.map(({ id }, index) => [id, index]));
+  const getIndex = ({ id }: TrayRow) =>
+    indexById.get(id) ?? previousRows.length;
+  return updateRows(kept, (rows) => {
+    const rowsById = new Map(
+      [...removedRows, ...rows].map((row) => [row.id, row]),
+    );
+    return [...rowsById.values()].sort((a, b) => getIndex(a) - getIndex(b));
   });
+}
+
+/** Resolves to a function that undoes the removal. */
+export async function removeRows(kept: Kept, ids: readonly string[]) {
+  const previousRows = kept.get(traySlot);
+  const removedRows = previousRows.filter(({ id }) => ids.includes(id));
+  await updateRows(kept, (rows) => rows.filter(({ id }) => !ids.includes(id)));
+  return () => restoreRows(kept, removedRows, previousRows);
 }

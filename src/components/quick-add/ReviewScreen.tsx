@@ -1,0 +1,143 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View, type ScrollViewProps } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { SourceCredit, useTagValidator } from "@/components/item";
+import { useKept } from "@/hooks/useKept";
+import { space } from "@/theme";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  Spinner,
+  Text,
+} from "@/ui";
+import { BatchFieldsSheet } from "./_components/BatchFieldsSheet";
+import { DuplicateChoice } from "./_components/DuplicateChoice";
+import { EditRowSheet } from "./_components/EditRowSheet";
+import { ReviewHeader } from "./_components/ReviewHeader";
+import { TrayRowCard } from "./_components/TrayRowCard";
+import { useBatchPlan } from "./_hooks/useBatchPlan";
+import { useSaveBatch } from "./_hooks/useSaveBatch";
+import { useTrayActions } from "./_hooks/useTrayActions";
+import { batchInputSlot } from "./_lib/tray";
+
+/** Keeps a focused Issue field clear of the footer, which sits on the keyboard. */
+const KEYBOARD_OFFSET = 128;
+
+function ListScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+}
+
+export function ReviewScreen() {
+  const { t } = useTranslation();
+  const { plan, price, currency, priceError } = useBatchPlan();
+  const { readyCount, isSaving, saveReadyRows } = useSaveBatch(plan);
+  const { removeWithUndo } = useTrayActions();
+  const [{ tags }] = useKept(batchInputSlot);
+  const tagError = useTagValidator()(tags);
+  const [editedRowId, setEditedRowId] = useState<string | null>(null);
+  const [isBatchSheetOpen, setIsBatchSheetOpen] = useState(false);
+
+  if (plan.rows.length === 0) {
+    return (
+      <Screen title={t("quickAdd.review.title")}>
+        {isSaving ? (
+          <Spinner fill />
+        ) : (
+          <EmptyState
+            icon="file-tray-outline"
+            title={t("quickAdd.review.emptyTitle")}
+            message={t("quickAdd.review.emptyMessage")}
+          >
+            <Button
+              icon="barcode-outline"
+              label={t("scanner.title")}
+              onPress={() => router.dismissTo("/scan?mode=batch")}
+            />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+
+  const untitledCount = plan.rows.length - readyCount;
+  const sources = new Set(
+    plan.rows.flatMap(({ row }) => row.match?.source ?? []),
+  );
+  const openBatchSheet = () => setIsBatchSheetOpen(true);
+  return (
+    <Screen
+      fixed
+      title={t("quickAdd.review.title")}
+      actions={
+        <IconButton
+          icon="trash-outline"
+          color="onFill"
+          label={t("quickAdd.tray.clear")}
+          onPress={() => removeWithUndo(plan.rows.map(({ row }) => row.id))}
+        />
+      }
+      footer={
+        <>
+          {untitledCount > 0 && (
+            <Text center variant="caption" color="muted">
+              {t("quickAdd.review.untitled", { count: untitledCount })}
+            </Text>
+          )}
+          <Button
+            label={t("quickAdd.review.add", { count: readyCount })}
+            disabled={readyCount === 0}
+            busy={isSaving}
+            onPress={priceError || tagError ? openBatchSheet : saveReadyRows}
+          />
+        </>
+      }
+    >
+      <PagedList
+        rows={plan.rows}
+        keyExtractor={({ row }) => row.id}
+        renderScrollComponent={ListScrollView}
+        ListHeaderComponent={
+          <ReviewHeader
+            price={price}
+            currency={currency}
+            onEditBatchFields={openBatchSheet}
+          />
+        }
+        ListFooterComponent={
+          <>
+            {[...sources].map((source) => (
+              <SourceCredit key={source} source={source} />
+            ))}
+          </>
+        }
+        renderItem={({ item: plannedRow }) => (
+          <View style={styles.row}>
+            <TrayRowCard plannedRow={plannedRow} onEdit={setEditedRowId}>
+              <DuplicateChoice plannedRow={plannedRow} />
+            </TrayRowCard>
+          </View>
+        )}
+      />
+      {editedRowId && (
+        <EditRowSheet
+          rowId={editedRowId}
+          onClose={() => setEditedRowId(null)}
+        />
+      )}
+      {isBatchSheetOpen && (
+        <BatchFieldsSheet
+          currency={currency}
+          priceError={priceError}
+          onClose={() => setIsBatchSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: space.sm } });

@@ -1,0 +1,61 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import {
+  ConditionPicker,
+  CurrencyPicker,
+  PriceInput,
+  TagInput,
+} from "@/components/item";
+import { useKept } from "@/hooks/useKept";
+import { Button, Row, Sheet } from "@/ui";
+import { batchInputSlot, traySlot } from "../_lib/tray";
+
+interface Props {
+  currency: string;
+  priceError: string | undefined;
+  onClose(): void;
+}
+
+/** Edits the condition, price and tags that apply to every tray row. */
+export function BatchFieldsSheet({ currency, priceError, onClose }: Props) {
+  const { t } = useTranslation();
+  const [input, setInput] = useKept(batchInputSlot);
+  const [rows] = useKept(traySlot);
+  const priceField = rows.some(({ status }) => status === "owned")
+    ? "purchasePrice"
+    : "targetPrice";
+  return (
+    <Sheet
+      title={t("quickAdd.review.applyToAll")}
+      onClose={onClose}
+      footer={<Button label={t("common.done")} onPress={onClose} />}
+    >
+      <ConditionPicker
+        value={input.condition}
+        onChange={(condition) => setInput({ ...input, condition })}
+      />
+      <Row top gap="md">
+        <PriceInput
+          label={t(`common.fields.${priceField}`)}
+          hint={t("quickAdd.review.priceHint")}
+          currency={currency}
+          error={priceError}
+          value={input.priceText}
+          onChangeText={(priceText) => setInput({ ...input, priceText })}
+          style={styles.price}
+        />
+        <CurrencyPicker
+          value={currency}
+          onChange={(selected) => setInput({ ...input, currency: selected })}
+          style={styles.currency}
+        />
+      </Row>
+      <TagInput
+        value={input.tags}
+        onChange={(tags) => setInput({ ...input, tags })}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ price: { flex: 3 }, currency: { flex: 2 } });

@@ -1,0 +1,111 @@
+import type { Status } from "@rafta/core/item";
+import type { Item } from "@rafta/core/records";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { PurchaseSheet } from "@/components/wishlist";
+import { useArchive } from "@/hooks/useArchive";
+import { write } from "@/hooks/write";
+import { Button, Row } from "@/ui";
+import type { CheckResult } from "../_lib/checkCode";
+
+interface Props {
+  code: string;
+  /** The issue that the user typed, or an empty string. */
+  issue: string;
+  result: CheckResult;
+  onSearch(): void;
+}
+
+export function CheckActions({ code, issue, result, onSearch }: Props) {
+  const { t } = useTranslation();
+  const archive = useArchive();
+  const [purchasedItem, setPurchasedItem] = useState<Item | null>(null);
+  const { verdict, items, product } = result;
+  const [firstItem] = items;
+
+  function openForm(status: Status) {
+    router.navigate({
+      pathname: "/item/new",
+      params: {
+        type: product.type,
+        status,
+        code,
+        ...(issue && { number: issue }),
+      },
+    });
+  }
+
+  function incrementQuantity({ id, title }: Item) {
+    void write(
+      () =>
+        archive.updateItems([id], ({ quantity }) => ({
+          quantity: quantity + 1,
+        })),
+      t("quickAdd.check.copyAdded", { title }),
+    );
+  }
+
+  if (verdict === "none" || verdict === "issueMissing") {
+    return (
+      <Row wrap>
+        <Button
+          grow
+          compact
+          label={t("quickAdd.check.addToCollection")}
+          onPress={() => openForm("owned")}
+        />
+        <Button
+          grow
+          compact
+          kind="secondary"
+          label={t("quickAdd.check.addToWishlist")}
+          onPress={() => openForm("wishlist")}
+        />
+        <Button
+          grow
+          compact
+          kind="quiet"
+          icon="link"
+          label={t("quickAdd.attach.title")}
+          onPress={onSearch}
+        />
+      </Row>
+    );
+  }
+  return (
+    <Row wrap>
+      {verdict === "owned" && firstItem && (
+        <Button
+          grow
+          compact
+          kind="secondary"
+          label={t("item.sameCode.addCopy")}
+          onPress={() => incrementQuantity(firstItem)}
+        />
+      )}
+      {verdict === "wishlist" && firstItem ? (
+        <Button
+          grow
+          compact
+          label={t("wishlist.gotIt")}
+          onPress={() => setPurchasedItem(firstItem)}
+        />
+      ) : (
+        <Button
+          grow
+          compact
+          kind="secondary"
+          label={t("quickAdd.check.addDifferent")}
+          onPress={() => openForm("owned")}
+        />
+      )}
+      {purchasedItem && (
+        <PurchaseSheet
+          item={purchasedItem}
+          onClose={() => setPurchasedItem(null)}
+        />
+      )}
+    </Row>
+  );
+}
