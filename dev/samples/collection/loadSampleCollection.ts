@@ -20,7 +20,9 @@ export async function loadSampleCollection({ storage, photoFiles }: Services) {
   for (const fields of SAMPLE_ITEMS) {
     const itemId = randomUUID();
     const photo = { ...COVER_SIZE, id: randomUUID(), itemId, remoteKey: null };
-    await photoFiles.write(photoFileName(photo.id), await drawCover(fields));
+    const jpegBytes = await drawCover(fields);
+    await photoFiles.write(photoFileName(photo.id), jpegBytes);
+    await photoFiles.write(photoFileName(photo.id, "thumbnail"), jpegBytes);
     await archive.saveRecords({
       items: [{ ...fields, id: itemId, photoIds: [photo.id] }],
       photos: [photo],

@@ -102,11 +102,12 @@ export function createPhotoStore(
       return { id, width, height };
     },
 
-    /** Keeps a photo that came from the server. */
+    /** Stores a downloaded photo and generates its thumbnail, so that scrolling does not have to. */
     async receive(id: string, bytes: Uint8Array<ArrayBuffer>) {
       await files
         .write(photoFileName(id), bytes)
         .catch(failAs("storageFailed"));
+      await address(id, "thumbnail");
       arrived.send(id);
     },
 
