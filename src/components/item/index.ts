@@ -1,4 +1,4 @@
-export { askSameCode } from "./_components/askSameCode";
+export { askSameCode } from "./_lib/askSameCode";
 export { ConditionPicker } from "./_components/inputs/ConditionPicker";
 export { CurrencyPicker } from "./_components/inputs/CurrencyPicker";
 export { PriceInput } from "./_components/inputs/PriceInput";
@@ -7,3 +7,8 @@ export { TagInput } from "./_components/inputs/TagInput";
 export { SourceCredit } from "./_components/SourceCredit";
 export { usePriceParser } from "./_hooks/usePriceParser";
 export { useTagValidator } from "./_hooks/useTagValidator";
+export { DraftRunner } from "./DraftRunner";
+export { EditItemScreen } from "./EditItemScreen";
+export { ItemDetailScreen } from "./ItemDetailScreen";
+export { NewItemScreen } from "./NewItemScreen";
+export { RunScreen } from "./RunScreen";

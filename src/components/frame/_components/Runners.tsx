@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { DraftRunner } from "@/components/item";
 import { ProRunner } from "@/components/pro";
 import { TrayRunner } from "@/components/quick-add";
 import { ReminderRunner } from "@/components/reminders";
@@ -25,6 +26,7 @@ export function Runners() {
   return (
     <>
       <LanguageRunner />
+      <DraftRunner />
       <ProRunner />
       <ReminderRunner />
       <TrayRunner />

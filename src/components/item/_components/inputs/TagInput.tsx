@@ -88,9 +88,7 @@ export function TagInput({
         {committedTags.map((tag) => (
           <Chip
             key={tag}
-            selected
-            role="button"
-            aria-checked={undefined}
+            tinted
             aria-label={t("item.tags.remove", { tag })}
             label={tag}
             endIcon="close"

@@ -1,0 +1,29 @@
+import type { Item } from "@rafta/core/records";
+import { useTranslation } from "react-i18next";
+import { ConditionPill } from "@/components/shelf";
+import { Card, Pill, Row, Text } from "@/ui";
+import { Prices } from "./Prices";
+
+export function Overview({ item }: { item: Item }) {
+  const { t } = useTranslation();
+  const isOnWishlist = item.status === "wishlist";
+  return (
+    <Card>
+      <Text selectable role="heading" aria-level={2} variant="title">
+        {item.title}
+      </Text>
+      {(isOnWishlist || item.condition !== null || item.tags.length > 0) && (
+        <Row wrap>
+          {isOnWishlist && (
+            <Pill tint="brand" icon="heart" label={t("item.form.wishlist")} />
+          )}
+          {item.condition && <ConditionPill condition={item.condition} />}
+          {item.tags.map((tag) => (
+            <Pill key={tag} icon="pricetag-outline" label={tag} />
+          ))}
+        </Row>
+      )}
+      <Prices item={item} />
+    </Card>
+  );
+}

@@ -1,0 +1,86 @@
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import {
+  Carousel,
+  Pagination,
+  type CarouselPanGesture,
+} from "react-native-reanimated-carousel";
+import { radius, size, space, themedStyles, useTheme } from "@/theme";
+import { PhotoImage } from "../PhotoImage";
+
+const DOT_SIZE = 7;
+
+/** Leaves vertical drags to the screen's scroll view. */
+function configurePanGesture(gesture: CarouselPanGesture) {
+  gesture.activeOffsetX([-10, 10]);
+}
+
+export function PhotoCarousel({ photoIds }: { photoIds: string[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const dimensions = useWindowDimensions();
+  const progress = useSharedValue(0);
+  const count = photoIds.length;
+  const width = Math.min(dimensions.width, size.column);
+  const height = Math.min(width, dimensions.height / 2);
+  const dotStyle = {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    backgroundColor: colors.onFill,
+  };
+
+  return (
+    <View style={styles.frame}>
+      <Carousel
+        data={photoIds}
+        loop={false}
+        scrollEnabled={count > 1}
+        renderWindowSize={3}
+        progress={progress}
+        onConfigurePanGesture={configurePanGesture}
+        style={{ width, height }}
+        renderItem={({ item: photoId, index }) => (
+          <View
+            role="img"
+            aria-label={t("item.photos.position", {
+              position: index + 1,
+              count,
+            })}
+            style={styles.page}
+          >
+            <PhotoImage photoId={photoId} size="thumbnail" blurRadius={24} />
+            <PhotoImage photoId={photoId} size="full" contentFit="contain" />
+          </View>
+        )}
+      />
+      {count > 1 && (
+        <View aria-hidden style={styles.dots}>
+          <Pagination
+            count={count}
+            progress={progress}
+            containerStyle={styles.pagination}
+            dotStyle={{ ...dotStyle, opacity: 0.45 }}
+            activeDotStyle={{ ...dotStyle, opacity: 1 }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  frame: { backgroundColor: colors.sunken },
+  page: { flex: 1, overflow: "hidden" },
+  dots: {
+    position: "absolute",
+    bottom: space.md,
+    alignSelf: "center",
+    padding: space.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+    pointerEvents: "none",
+  },
+  pagination: { gap: DOT_SIZE },
+}));

@@ -1,0 +1,115 @@
+import type { ItemFields } from "@rafta/core/item";
+import { router } from "expo-router";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { Button, Row, Screen } from "@/ui";
+import type { DraftHandle } from "../../_hooks/useDraft";
+import { useFormLookup } from "../../_hooks/useFormLookup";
+import { useFormSubmit } from "../../_hooks/useFormSubmit";
+import { usePhotoPicker } from "../../_hooks/usePhotoPicker";
+import type { ItemDraft } from "../../_lib/drafts";
+import type { FormValues } from "../../_lib/formValues";
+import { AddRunButton } from "./AddRunButton";
+import { BasicsSection } from "./BasicsSection";
+import { DetailsSection } from "./DetailsSection";
+import { ItemDraftGuard } from "./ItemDraftGuard";
+import { LookupStatus } from "./LookupStatus";
+import { NotesSection } from "./NotesSection";
+import { PhotoSection } from "./PhotoSection";
+import { PriceSection } from "./PriceSection";
+import { SuggestionCard } from "./SuggestionCard";
+
+export interface ItemFormScreenProps {
+  draft: ItemDraft;
+  draftHandle: DraftHandle<ItemDraft>;
+  /** A code to look up when the form opens. */
+  lookupCode?: string;
+  /** Enables "Save and add next", and is called once that has saved `fields`. */
+  onAddNext?(fields: ItemFields, values: FormValues): void;
+}
+
+export function ItemFormScreen({
+  draft,
+  draftHandle,
+  lookupCode,
+  onAddNext,
+}: ItemFormScreenProps) {
+  const { t } = useTranslation();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const lookup = useFormLookup(lookupCode ?? null);
+  const photoPicker = usePhotoPicker();
+  const { isSubmitting, submitForm } = useFormSubmit(draft, scrollRef);
+  const isNew = draft.original === null;
+  const isBusy = isSubmitting || photoPicker.pendingCount > 0;
+
+  function saveAndClose() {
+    submitForm({
+      getMessage: ({ status }) =>
+        t(isNew ? `item.form.added.${status}` : "item.form.changesSaved"),
+      async onSaved({ itemId }) {
+        await draftHandle.close();
+        if (isNew) router.replace(`/item/${itemId}`);
+        else router.dismissTo(`/item/${itemId}`);
+      },
+    });
+  }
+
+  function saveAndAddNext() {
+    submitForm({
+      getMessage: ({ title }) => t("item.form.addedByTitle", { title }),
+      onSaved: ({ fields, values }) => onAddNext?.(fields, values),
+    });
+  }
+
+  function lookUpCode(code: string) {
+    lookup.lookUpCode(code);
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <Screen
+      title={t(isNew ? "item.form.newTitle" : "item.form.editTitle")}
+      scrollRef={scrollRef}
+      actions={
+        isNew && (
+          <AddRunButton
+            initialValues={draft.initialValues}
+            draftHandle={draftHandle}
+          />
+        )
+      }
+      footer={
+        <Row wrap>
+          {onAddNext && (
+            <Button
+              compact
+              grow
+              kind="secondary"
+              label={t("item.form.saveAndAddNext")}
+              disabled={isBusy}
+              onPress={saveAndAddNext}
+            />
+          )}
+          <Button
+            grow
+            label={t("common.save")}
+            disabled={isBusy}
+            onPress={saveAndClose}
+          />
+        </Row>
+      }
+    >
+      <ItemDraftGuard draft={draft} handle={draftHandle} />
+      <LookupStatus status={lookup.status} />
+      {lookup.inference?.card && (
+        <SuggestionCard fields={lookup.inference.card} />
+      )}
+      <PhotoSection picker={photoPicker} />
+      <BasicsSection lookup={lookup} />
+      <PriceSection />
+      <NotesSection />
+      <DetailsSection onLookUp={lookUpCode} />
+    </Screen>
+  );
+}

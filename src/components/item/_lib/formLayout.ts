@@ -1,0 +1,41 @@
+import { TYPE_LAYOUTS, type Status } from "@rafta/core/item";
+import {
+  PRICE_FIELDS,
+  type FormValues,
+  type PriceFieldName,
+  type TextFieldName,
+} from "./formValues";
+
+export type InputName = TextFieldName | "tags";
+
+export const MAIN_PRICE_FIELDS = {
+  owned: "purchasePrice",
+  wishlist: "targetPrice",
+} as const satisfies Record<Status, PriceFieldName>;
+
+/** An entered price is never hidden, because a currency change would relabel it unseen. */
+export function listVisiblePriceFields({
+  status,
+  enteredFields,
+}: FormValues): PriceFieldName[] {
+  return PRICE_FIELDS.filter(
+    (name) =>
+      name === MAIN_PRICE_FIELDS[status] ||
+      name === "currentValue" ||
+      enteredFields.includes(name),
+  );
+}
+
+/** The form's text inputs, from top to bottom. */
+export function listVisibleInputs(values: FormValues): InputName[] {
+  return [
+    "title",
+    ...TYPE_LAYOUTS[values.type].fields,
+    ...listVisiblePriceFields(values),
+    "quantity",
+    "tags",
+    "notes",
+    "releaseDate",
+    "code",
+  ];
+}
