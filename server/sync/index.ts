@@ -12,7 +12,7 @@ import { directoryStore } from "../media/store";
 import { knowsToken, withHistory } from "./history";
 import { pull, type Row } from "./pull";
 import { purge } from "./purge";
-import { push } from "./push";
+import { pushVersions } from "./push";
 
 const HOUR_MS = 3_600_000;
 
@@ -64,8 +64,8 @@ export const syncRoutes: Subject = async (app, context) => {
             [],
           );
         }
-        const taken = await push(history, store, versions);
-        const own = { from: seq + 1, to: seq + taken };
+        const acceptedCount = await pushVersions(history, store, versions);
+        const own = { from: seq + 1, to: seq + acceptedCount };
         const page = await pull(history, cursor, own);
         const envelope = {
           lastSyncAt: page.cursor,

@@ -93,43 +93,34 @@ function ownFiles({ accountId }: History, keys: readonly string[]) {
 }
 
 /**
- * New versions of the photo records that name a file which the server lacks, as
- * after a restore. A phone that holds the file uploads it again on seeing one.
+ * Checks each photo's `remoteKey` against `store`, which may be older or newer
+ * than a restored database. For each missing file, returns a new version without
+ * `remoteKey`, which makes a device that has the file upload it again.
  */
-export async function withdrawnKeys(
+export async function reconcilePhotoFiles(
   history: History,
   store: MediaStore,
-  versions: readonly Version[],
+  versions: Iterable<Version>,
 ): Promise<Version[]> {
   const { tx, accountId } = history;
-  const claims = versions.flatMap(({ kind, record }) =>
-    kind === "photo" && !isTombstone(record) && record.remoteKey
-      ? [record]
-      : [],
-  );
-  if (claims.length === 0) return [];
-  const counted = await tx
-    .select({ key: photoFiles.key })
-    .from(photoFiles)
-    .where(
-      ownFiles(
-        history,
-        claims.map(({ id }) => id),
-      ),
-    );
-  const known = new Set(counted.map(({ key }) => key));
-
-  const withdrawn: Version[] = [];
-  for (const photo of claims.filter(({ id }) => !known.has(id))) {
-    // The store may be newer than a restored database.
-    const bytes = await store.size(accountId, photo.id);
+  const storedFiles: (typeof photoFiles.$inferInsert)[] = [];
+  const correctedVersions: Version[] = [];
+  for (const { kind, record } of versions) {
+    if (kind !== "photo" || isTombstone(record) || !record.remoteKey) continue;
+    const bytes = await store.size(accountId, record.id);
     if (bytes === null) {
-      const updatedAt = photo.updatedAt + 1;
-      const record = { ...photo, remoteKey: null, updatedAt };
-      withdrawn.push({ kind: "photo", record });
+      const changes = { remoteKey: null, updatedAt: record.updatedAt + 1 };
+      correctedVersions.push({ kind, record: { ...record, ...changes } });
     } else {
-      await tx.insert(photoFiles).values({ accountId, key: photo.id, bytes });
+      storedFiles.push({ accountId, key: record.id, bytes });
     }
   }
-  return withdrawn;
+  if (storedFiles.length > 0) {
+    await tx.insert(photoFiles).values(storedFiles).onConflictDoNothing();
+  }
+  if (correctedVersions.length > 0) {
+    const missingKeys = correctedVersions.map(({ record }) => record.id);
+    await tx.delete(photoFiles).where(ownFiles(history, missingKeys));
+  }
+  return correctedVersions;
 }

@@ -1,35 +1,42 @@
 import { keyOf, merge, type Version } from "@rafta/core/sync";
 import type { MediaStore } from "../media/store";
 import { append, loadVersions, type History } from "./history";
-import { planReviews, reviewsAfter, withdrawnKeys } from "./photos";
+import { planReviews, reconcilePhotoFiles, reviewsAfter } from "./photos";
 
-const idsOf = (versions: readonly Version[]) =>
-  versions.map(({ record }) => record.id);
+function getIds(versions: readonly Version[]): string[] {
+  return versions.map(({ record }) => record.id);
+}
 
 /**
- * Merges what a phone sent. Its winning versions take the first new places, and
- * their number is returned, so that the reply need not send them back.
+ * Merges `pushedVersions` into the account's history. Returns how many were
+ * accepted unchanged. They take the first new sequence numbers, so that the
+ * reply can omit them as one range.
  */
-export async function push(
+export async function pushVersions(
   history: History,
   store: MediaStore,
-  arrivals: readonly Version[],
+  pushedVersions: readonly Version[],
 ): Promise<number> {
-  const before = await loadVersions(history, idsOf(arrivals));
+  const storedByKey = await loadVersions(history, getIds(pushedVersions));
   const { winners, copies } = merge(
-    arrivals,
-    (version) => before.get(keyOf(version)),
+    pushedVersions,
+    (version) => storedByKey.get(keyOf(version)),
     history.now,
   );
-  const oldCopies = await loadVersions(history, idsOf(copies));
-  const won = new Set(winners.map(keyOf));
-  const made = [
-    ...copies.filter((c) => !oldCopies.has(keyOf(c)) && !won.has(keyOf(c))),
-    ...(await withdrawnKeys(history, store, winners)),
+  const currentByKey = new Map<string, Version>([
+    ...storedByKey,
+    ...(await loadVersions(history, getIds(copies))),
+    ...winners.map((winner) => [keyOf(winner), winner] as const),
+  ]);
+  const generatedVersions = [
+    ...copies.filter((copy) => !currentByKey.has(keyOf(copy))),
+    ...(await reconcilePhotoFiles(history, store, currentByKey.values())),
   ];
-  const replaced = new Set(made.map(keyOf));
-  const taken = winners.filter((winner) => !replaced.has(keyOf(winner)));
-  await append(history, [...taken, ...made]);
-  await planReviews(history, reviewsAfter(history, winners, before));
-  return taken.length;
+  const generatedKeys = new Set(generatedVersions.map(keyOf));
+  const acceptedVersions = winners.filter(
+    (winner) => !generatedKeys.has(keyOf(winner)),
+  );
+  await append(history, [...acceptedVersions, ...generatedVersions]);
+  await planReviews(history, reviewsAfter(history, winners, storedByKey));
+  return acceptedVersions.length;
 }
