@@ -2,7 +2,7 @@ import type { Item } from "@rafta/core/records";
 import { itemIn, type Version } from "@rafta/core/sync";
 import type { Archive, Progress, StoredRecord } from "@/lib/archive";
 import type { Device } from "@/lib/device";
-import { protectImported } from "./imported";
+import { importRecords } from "./importRecords";
 
 /** The live items of `source` that are not live in `target`. */
 export function listCopyableItems(source: Archive, target: Archive): Item[] {
@@ -10,18 +10,6 @@ export function listCopyableItems(source: Archive, target: Archive): Item[] {
     .flatMap((stored) => itemIn(stored) ?? [])
     .filter(({ deletedAt }) => deletedAt === null)
     .filter(({ id }) => target.getItem(id)?.deletedAt !== null);
-}
-
-/** Applies the import rule: skip a live id, add an unknown id, restore a deleted id as a new edit. */
-function createImportWrites(target: Archive, { kind, record }: Version) {
-  const previous = target.records.getRecord(kind, record.id)?.record;
-  if (previous?.deletedAt === null) return [];
-  const stamps = previous
-    ? target.records.createEditStamps(record.id, previous)
-    : { edits: {} };
-  return [
-    { kind, record: { ...record, ...stamps }, isDirty: true } as StoredRecord,
-  ];
 }
 
 /**
@@ -45,9 +33,6 @@ export async function copyItems(
     ...items.map((record): Version => ({ kind: "item", record })),
     ...reminders.map((record): Version => ({ kind: "reminder", record })),
   ];
-  await protectImported(device.services.storage, target, [...itemIds]);
-  return target.records.putRecords(
-    () => versions.flatMap((version) => createImportWrites(target, version)),
-    reportProgress,
-  );
+  const { storage } = device.services;
+  return (await importRecords(storage, target, versions, reportProgress)).undo;
 }

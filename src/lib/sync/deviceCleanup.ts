@@ -1,7 +1,6 @@
 import type { Device } from "@/lib/device";
 import { findArchiveOwner, openAllArchives } from "./archiveOwners";
 import { importedInto } from "./imported";
-import { listItemsWithPhotos } from "./itemsWithPhotos";
 
 /** Purges expired deletes in archives that no server purges, then removes unreferenced photo files. */
 export async function cleanUpDevice(device: Device): Promise<void> {
@@ -13,10 +12,15 @@ export async function cleanUpDevice(device: Device): Promise<void> {
   // An unreadable entry may list any photo.
   if (archives.some(({ unreadableEntries }) => unreadableEntries > 0)) return;
 
-  const getRevisions = () => archives.map((one) => one.getRevision()).join();
+  const getRevisions = () =>
+    archives.map((archive) => archive.getRevision()).join();
   const scannedRevisions = getRevisions();
-  const items = (await Promise.all(archives.map(listItemsWithPhotos))).flat();
-  const listedIds = new Set(items.flatMap(({ photoIds }) => photoIds));
+  const itemLists = await Promise.all(
+    archives.map((archive) => archive.listItemsWithPhotos()),
+  );
+  const listedIds = new Set(
+    itemLists.flat().flatMap(({ photoIds }) => photoIds),
+  );
   await device.photos.sweep(
     (photoId) =>
       listedIds.has(photoId) ||

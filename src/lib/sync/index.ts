@@ -11,4 +11,5 @@ export { cleanUpDevice, eraseDevice } from "./deviceCleanup";
 export { createSyncEngine, type SyncEngine } from "./engine";
 export { getSyncErrorCode, type SyncErrorCode } from "./errors";
 export { protectImported } from "./imported";
+export { importRecords } from "./importRecords";
 export type { SyncState } from "./types";

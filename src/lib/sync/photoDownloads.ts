@@ -2,7 +2,6 @@ import type { Progress } from "@/lib/archive";
 import { photoFileName } from "@/lib/photos/photoStore";
 import { createBackgroundTask } from "./backgroundTask";
 import { getSyncErrorCode } from "./errors";
-import { listItemsWithPhotos } from "./itemsWithPhotos";
 import type { SyncContext } from "./types";
 
 /** Downloads every cover in the background, and any photo that a screen requests first. */
@@ -37,9 +36,9 @@ export function createDownloadQueue(context: SyncContext) {
   }
 
   async function downloadQueuedPhotos() {
-    const coverIds = (await listItemsWithPhotos(archive))
-      .filter(({ deletedAt }) => deletedAt === null)
-      .flatMap(({ photoIds }) => photoIds.slice(0, 1));
+    const coverIds = (await archive.listItemsWithPhotos()).flatMap(
+      ({ photoIds }) => photoIds.slice(0, 1),
+    );
     queuedIds = await filterDownloadable([...coverIds, ...requestedIds]);
     for (let id = queuedIds.pop(); id !== undefined; id = queuedIds.pop()) {
       await downloadPhoto(id);
@@ -68,7 +67,7 @@ export function createDownloadQueue(context: SyncContext) {
 
     /** Includes the photos of recently deleted items. Rejects at the first failure. */
     async downloadAllPhotos(reportProgress?: Progress) {
-      const items = await listItemsWithPhotos(archive);
+      const items = await archive.listItemsWithPhotos();
       const listedIds = new Set(items.flatMap(({ photoIds }) => photoIds));
       const photoIds = await filterDownloadable([...listedIds]);
       for (const [index, photoId] of photoIds.entries()) {

@@ -5,7 +5,6 @@ import {
   getBackoffMs,
   waitForDelay,
 } from "./backgroundTask";
-import { listItemsWithPhotos } from "./itemsWithPhotos";
 import type { SyncContext } from "./types";
 
 const MAX_UPLOAD_RETRIES = 5;
@@ -29,7 +28,7 @@ export function createUploadQueue(context: SyncContext) {
   async function listPendingUploads(): Promise<Upload[]> {
     const { failedUploads } = stateStore.getState();
     const uploadsByPhotoId = new Map<string, Upload>();
-    for (const item of await listItemsWithPhotos(archive)) {
+    for (const item of await archive.listItemsWithPhotos()) {
       for (const photoId of item.photoIds) {
         if (archive.getPhoto(photoId)?.remoteKey) continue;
         if (failedUploads.has(photoId)) continue;
@@ -87,7 +86,7 @@ export function createUploadQueue(context: SyncContext) {
 
   async function clearObsoleteFailures() {
     if (stateStore.getState().failedUploads.size === 0) return;
-    const items = await listItemsWithPhotos(archive);
+    const items = await archive.listItemsWithPhotos();
     const listedIds = new Set(items.flatMap(({ photoIds }) => photoIds));
     clearFailures(
       (id) => !listedIds.has(id) || Boolean(archive.getPhoto(id)?.remoteKey),

@@ -1,11 +1,11 @@
 import { formatRelative } from "date-fns/formatRelative";
 import { enGB } from "date-fns/locale/en-GB";
 import { tr } from "date-fns/locale/tr";
+import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
-import { useArchive, useArchiveRead } from "@/hooks/useArchive";
+import { useArchive } from "@/hooks/useArchive";
 import { useKept } from "@/hooks/useKept";
 import { useLanguage } from "@/i18n";
-import type { Archive } from "@/lib/archive";
 import { getCheckpointSlot, type SyncState } from "@/lib/sync";
 import { Column, IconDisc, Row, Text } from "@/ui";
 
@@ -17,10 +17,6 @@ const STATUS_ICONS = {
   complete: { icon: "cloud-done-outline", tint: "success" },
 } as const;
 
-function countDirtyRecords(archive: Archive): number {
-  return archive.records.countDirtyRecords();
-}
-
 function getStatus(state: SyncState, dirtyCount: number) {
   if (state.isSyncing) return "syncing";
   const photoCount = state.pendingUploadCount + state.failedUploads.size;
@@ -31,8 +27,12 @@ function getStatus(state: SyncState, dirtyCount: number) {
 export function SyncSummary({ state }: { state: SyncState }) {
   const { t } = useTranslation();
   const locale = DATE_LOCALES[useLanguage()];
-  const [{ completedAt }] = useKept(getCheckpointSlot(useArchive().name));
-  const dirtyCount = useArchiveRead(countDirtyRecords);
+  const archive = useArchive();
+  const [{ completedAt }] = useKept(getCheckpointSlot(archive.name));
+  const dirtyCount = useSyncExternalStore(
+    archive.subscribe,
+    archive.records.countDirtyRecords,
+  );
   const { isSyncing, receivedCount, pendingUploadCount } = state;
   const status = getStatus(state, dirtyCount);
   const details = [
