@@ -1,8 +1,9 @@
 import { describeRuns } from "@rafta/core/numbering";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Chip, Chips, Section, Text } from "@/ui";
+import { Button, Section, Text } from "@/ui";
 import type { RunForm } from "../../_hooks/useRunForm";
+import { NumberGrid } from "./NumberGrid";
 
 const COLLAPSED_ENTRY_COUNT = 30;
 
@@ -31,22 +32,14 @@ export function RunPreview({ form }: { form: RunForm }) {
           })}
         </Text>
       )}
-      <Chips label={t("item.run.numbers")}>
-        {visibleEntries.map(({ number, isSelected }) => (
-          <Chip
-            key={number}
-            role="checkbox"
-            label={number}
-            icon={isSelected ? "checkmark" : "add"}
-            selected={isSelected}
-            onPress={() =>
-              updateValues({
-                selection: { ...values.selection, [number]: !isSelected },
-              })
-            }
-          />
-        ))}
-      </Chips>
+      <NumberGrid
+        entries={visibleEntries}
+        onToggle={({ number, isSelected }) =>
+          updateValues({
+            selection: { ...values.selection, [number]: !isSelected },
+          })
+        }
+      />
       {visibleEntries.length < plan.entries.length && (
         <Button
           compact
