@@ -1,0 +1,24 @@
+export const FILE_FORMATS = ["csv", "json"] as const;
+export type FileFormat = (typeof FILE_FORMATS)[number];
+
+export const FILE_LIMITS = {
+  rows: 5000,
+  columns: 500,
+  bytes: 25_000_000,
+} as const;
+
+export const JSON_VERSION = 1;
+
+/** Separates the elements of `tags` and `images` within one cell. */
+export const LIST_SEPARATOR = ";";
+
+export const PRICE_FIELDS = [
+  "purchasePrice",
+  "currentValue",
+  "targetPrice",
+] as const;
+export type PriceField = (typeof PRICE_FIELDS)[number];
+
+export function isPriceField(field: string | null): field is PriceField {
+  return PRICE_FIELDS.some((priceField) => priceField === field);
+}

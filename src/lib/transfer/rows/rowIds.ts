@@ -1,0 +1,37 @@
+import { parse as parseUuid, v5 as createUuidV5 } from "uuid";
+import { normalizeTerm } from "../mapping/vocabulary";
+import type { Row, Table } from "../table/types";
+
+// A file imported by one release must be recognised by the next, so neither
+// the namespace nor the hashed text may change.
+const NAMESPACE = parseUuid("5c0f6f0e-8d5b-4c56-9a53-3f6b1d7a42e9");
+const DECIMAL_NUMBER = /^\d+[.,]\d\d?$/;
+
+/** Gives 12.50 and 12,5 one spelling, since a spreadsheet rewrites one as the other. */
+function normalizeNumber(cell = ""): string {
+  return DECIMAL_NUMBER.test(cell) ? `${Number(cell.replace(",", "."))}` : cell;
+}
+
+/**
+ * Returns a function that derives an id from a row's cells and its occurrence
+ * index among identical rows. The id does not depend on the mapping or on the
+ * column order.
+ */
+export function createRowIdGenerator({ headers }: Table): (row: Row) => string {
+  const columnOrder = headers
+    .map((header, columnIndex) => ({
+      term: normalizeTerm(header),
+      columnIndex,
+    }))
+    .sort((a, b) => Number(a.term > b.term) - Number(a.term < b.term));
+  const occurrenceCounts = new Map<string, number>();
+  const encoder = new TextEncoder();
+  return ({ cells }) => {
+    const content = columnOrder
+      .map(({ columnIndex }) => normalizeNumber(cells[columnIndex]))
+      .join("\t");
+    const occurrence = occurrenceCounts.get(content) ?? 0;
+    occurrenceCounts.set(content, occurrence + 1);
+    return createUuidV5(encoder.encode(`${occurrence}\t${content}`), NAMESPACE);
+  };
+}

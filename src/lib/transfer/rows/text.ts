@@ -1,0 +1,23 @@
+import type { RowState } from "./types";
+
+/** Anything but printable Latin text, which is already normalized. */
+const NON_LATIN_OR_CONTROL = /[^ -~\u00a1-\u02ff]/;
+const SPACES_AND_CONTROLS = /[\0-\x20\u00a0\u202f]+/g;
+
+/** Composes accents, and replaces line breaks, control characters and no-break spaces with a space. */
+export function normalizeLine(cell: string, { isExported }: RowState): string {
+  if (isExported || !NON_LATIN_OR_CONTROL.test(cell)) return cell;
+  return cell.normalize("NFC").replace(SPACES_AND_CONTROLS, " ").trim() || cell;
+}
+
+/** Truncates `text` without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, "")
+    .trimEnd();
+}
+
+export function formatNoteLine(header: string | undefined, value: string) {
+  return header ? `${header}: ${value}` : value;
+}

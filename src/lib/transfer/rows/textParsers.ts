@@ -1,0 +1,88 @@
+import {
+  distinctTags,
+  ITEM_LIMITS,
+  splitTags,
+  type TypeField,
+} from "@rafta/core/item";
+import { memoizeByKey } from "@/lib/archive/reads/memoize";
+import { LIST_SEPARATOR } from "../fileFormat";
+import { findHeaderMatches, parseCondition } from "../mapping/vocabulary";
+import { formatNoteLine, normalizeLine } from "./text";
+import type { CellParser, ColumnContext } from "./types";
+
+export function createLineParser(
+  field: Exclude<TypeField, "volume"> | "lookupSource",
+): CellParser {
+  return (cell, state) => {
+    const line = normalizeLine(cell, state);
+    if (line.length > ITEM_LIMITS.line) return "overLimit";
+    state.item[field] = line;
+  };
+}
+
+/** A column that is not named as notes keeps its header: "Artist: Jeff Smith". */
+export function createNotesParser({ header }: ColumnContext): CellParser {
+  const isNotesHeader = findHeaderMatches(header)[0]?.key === "notes";
+  return (cell, { noteLines, isExported }) => {
+    const text = isExported ? cell : cell.normalize("NFC");
+    noteLines.push(isNotesHeader ? text : formatNoteLine(header, text));
+  };
+}
+
+export function splitList(cell: string): string[] {
+  return cell
+    .split(LIST_SEPARATOR)
+    .map((element) => element.trim())
+    .filter(Boolean);
+}
+
+/** Bounds the work of removing duplicates from a cell of any size. */
+const MAX_TAG_CANDIDATES = 2 * ITEM_LIMITS.tags;
+
+export function createTagsParser(column: ColumnContext): CellParser {
+  return (cell, { item }) => {
+    const cellTags = column.isNativeLayout
+      ? splitList(cell)
+      : splitTags(cell.normalize("NFC"));
+    const validTags = cellTags
+      .filter((tag) => tag.length <= ITEM_LIMITS.tag)
+      .slice(0, MAX_TAG_CANDIDATES);
+    const tags = distinctTags(item.tags.concat(validTags));
+    item.tags = tags.slice(0, ITEM_LIMITS.tags);
+    if (validTags.length < cellTags.length || tags.length > ITEM_LIMITS.tags) {
+      return "overLimit";
+    }
+  };
+}
+
+/** A value more precise than a condition: "9.4 Near Mint", "PSA 10", "VF/NM", "NM-". */
+const GRADE = /[\d/]|[+-]$/;
+const GRADER_OR_SCORE = /\b(psa|cgc|cbcs|bgs|sgc)\b|[\d.,]/gi;
+
+const storeGrade = createLineParser("grade");
+
+function extractCondition(cell: string) {
+  return parseCondition(cell.replace(GRADER_OR_SCORE, "")) ?? null;
+}
+
+export function createConditionParser(): CellParser {
+  const getCondition = memoizeByKey(extractCondition);
+  return (cell, state) => {
+    const condition = getCondition(cell);
+    if (condition !== "none") state.item.condition = condition;
+    if (GRADE.test(cell)) return storeGrade(cell, state);
+    if (!condition) return "unknownValue";
+  };
+}
+
+export function createGradeParser(column: ColumnContext): CellParser {
+  const getCondition = memoizeByKey(extractCondition);
+  return (cell, state) => {
+    const { item } = state;
+    // The condition column may already have stored a different grade.
+    if (item.grade && item.grade !== cell) state.noteLines.push(item.grade);
+    const condition = column.isNativeLayout ? null : getCondition(cell);
+    if (condition !== "none") item.condition ??= condition;
+    return storeGrade(cell, state);
+  };
+}

@@ -1,0 +1,54 @@
+import { parseCalendarDate } from "@rafta/core/dates";
+import { CODE_TYPES, ITEM_LIMITS, type Status } from "@rafta/core/item";
+import { normalizeTerm, parseBoolean } from "../mapping/vocabulary";
+import type { ColumnContext } from "./types";
+
+// Each function returns undefined for an invalid cell.
+
+/** "3", "03", "3.0", "Vol. 3", "x3", "3 adet". */
+const INTEGER =
+  /^(?:vol\.?|volume|cilt|#|x)? ?(\d+)(?:[.,]00?)?(?: ?adet|x)?$/i;
+
+/** The ISO 8601 forms that ECMAScript requires `Date.parse` to accept. */
+const ISO_TIMESTAMP =
+  /^[12]\d{3}-\d\d-\d\d(T\d\d:\d\d(:\d\d(\.\d{3})?)?(Z|[+-]\d\d:\d\d)?)?$/;
+
+function parseInteger(cell: string, maximum: number) {
+  const value = Number(INTEGER.exec(cell.normalize("NFKC"))?.[1]);
+  return value <= maximum ? value : undefined;
+}
+
+export function parseVolume(cell: string) {
+  return parseInteger(cell, ITEM_LIMITS.volume);
+}
+
+export function parseQuantity(cell: string, column: ColumnContext) {
+  const quantity = parseInteger(cell, ITEM_LIMITS.quantity);
+  if (quantity !== 0) return quantity;
+  // Other apps write zero when copies were not counted.
+  return column.isNativeLayout ? undefined : 1;
+}
+
+export function parseReleaseDate(cell: string, { notation }: ColumnContext) {
+  const order =
+    notation === "dayFirst" || notation === "monthFirst" ? notation : undefined;
+  const orderedResult = parseCalendarDate(cell, { order });
+  // In a column of mixed orders, 25/12/2019 still has only one valid reading.
+  const result = orderedResult.ok ? orderedResult : parseCalendarDate(cell);
+  return result.ok ? result.date : undefined;
+}
+
+export function parseTimestamp(cell: string) {
+  const timestamp = ISO_TIMESTAMP.test(cell) ? Date.parse(cell) : NaN;
+  return timestamp >= 0 ? timestamp : undefined;
+}
+
+export function parseWishlistFlag(cell: string): Status | undefined {
+  const isOnWishlist = parseBoolean(cell);
+  if (isOnWishlist === undefined) return undefined;
+  return isOnWishlist ? "wishlist" : "owned";
+}
+
+export function parseCodeType(cell: string) {
+  return CODE_TYPES.find((codeType) => codeType === normalizeTerm(cell));
+}
