@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { Card, Column, IconButton, IconDisc, Row, Text } from "@/ui";
+
+interface Props {
+  fileName: string;
+  rowCount: number;
+  disabled: boolean;
+  onChangeFile(): void;
+}
+
+export function FileCard({
+  fileName,
+  rowCount,
+  disabled,
+  onChangeFile,
+}: Props) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Row gap="md">
+        <IconDisc icon="document-text-outline" size={44} />
+        <Column grow gap="none">
+          <Text variant="strong" numberOfLines={2}>
+            {fileName}
+          </Text>
+          <Text variant="small" color="muted">
+            {t("transfer.import.rows", { count: rowCount })}
+          </Text>
+        </Column>
+        <IconButton
+          icon="folder-open-outline"
+          color="accent"
+          label={t("transfer.import.changeFile")}
+          disabled={disabled}
+          onPress={onChangeFile}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,143 @@
+import { router } from "expo-router";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { showSaveFailure } from "@/hooks/write";
+import type { ImportResult, Table } from "@/lib/transfer";
+import { space } from "@/theme";
+import {
+  Button,
+  Card,
+  EmptyState,
+  Notice,
+  PagedList,
+  ProgressBar,
+  Row,
+  Screen,
+  SectionHeading,
+  showSnack,
+  Text,
+  useAnnouncement,
+} from "@/ui";
+import { useProgressTask } from "../_hooks/useProgressTask";
+import { listSummaryEntries } from "../_lib/summaryEntries";
+import { DiagnosticText } from "./DiagnosticText";
+
+interface Props {
+  table: Table;
+  result: ImportResult;
+  onClose(): void;
+}
+
+function SummaryHeader({ result, onClose }: Omit<Props, "table">) {
+  const { t } = useTranslation();
+  const { addedCount, skipped, missingPhotoCount } = result;
+  const addedText = t("transfer.summary.added", { count: addedCount });
+  const skippedText = t("transfer.summary.skipped", { count: skipped.length });
+  useAnnouncement(`${addedText}, ${skippedText}`);
+  return (
+    <>
+      <EmptyState
+        icon={addedCount > 0 ? "checkmark" : "remove"}
+        tint={addedCount > 0 ? "success" : "neutral"}
+        title={t(
+          `transfer.summary.${addedCount > 0 ? "title" : "nothingAdded"}`,
+        )}
+      >
+        <Row wrap gap="lg" style={styles.counts}>
+          <Text variant="strong" color={addedCount > 0 ? "success" : "muted"}>
+            {addedText}
+          </Text>
+          <Text variant="strong" color="muted">
+            {skippedText}
+          </Text>
+        </Row>
+        <Button
+          compact
+          kind="quiet"
+          label={t("transfer.summary.importAnother")}
+          onPress={onClose}
+        />
+      </EmptyState>
+      {missingPhotoCount > 0 && (
+        <Notice
+          tint="warning"
+          message={t("transfer.summary.missingPhotos", {
+            count: missingPhotoCount,
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+function SummaryFooter({ result, onClose }: Omit<Props, "table">) {
+  const { t } = useTranslation();
+  const { progress, runTask } = useProgressTask(showSaveFailure);
+
+  function undoImport() {
+    void runTask(async (onProgress) => {
+      await result.undo(onProgress);
+      showSnack({ message: t("common.undone") });
+      onClose();
+    });
+  }
+
+  return (
+    <>
+      {progress && <ProgressBar label={t("common.saving")} {...progress} />}
+      <Row wrap>
+        {result.addedCount > 0 && (
+          <Button
+            kind="secondary"
+            label={t("common.undo")}
+            busy={progress !== null}
+            onPress={undoImport}
+          />
+        )}
+        <Button
+          grow
+          label={t("transfer.summary.viewItems")}
+          onPress={() => router.dismissTo("/")}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function ImportSummary({ table, result, onClose }: Props) {
+  const { t } = useTranslation();
+  const entries = useMemo(() => listSummaryEntries(result), [result]);
+  return (
+    <Screen
+      fixed
+      title={t("transfer.import.title")}
+      footer={<SummaryFooter result={result} onClose={onClose} />}
+    >
+      <PagedList
+        rows={entries}
+        getItemType={(entry) => typeof entry}
+        ListHeaderComponent={
+          <SummaryHeader result={result} onClose={onClose} />
+        }
+        renderItem={({ item: entry }) =>
+          typeof entry === "string" ? (
+            <View style={styles.heading}>
+              <SectionHeading title={t(`transfer.summary.${entry}`)} />
+            </View>
+          ) : (
+            <Card style={styles.diagnostic}>
+              <DiagnosticText table={table} diagnostic={entry} />
+            </Card>
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  counts: { justifyContent: "center" },
+  heading: { paddingTop: space.md, paddingBottom: space.sm },
+  diagnostic: { marginBottom: space.sm, paddingVertical: space.md },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { ItemSummary } from "@/components/shelf";
+import type { ParsedRow, Table } from "@/lib/transfer";
+import { space, themedStyles } from "@/theme";
+import { Column, IconDisc, Pill, Row, Text } from "@/ui";
+import { abbreviateText } from "../_lib/labels";
+import { DiagnosticText } from "./DiagnosticText";
+
+export function PreviewRow({
+  table,
+  row: { item, title, skip, warnings },
+}: {
+  table: Table;
+  row: ParsedRow;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!item) {
+    return (
+      <Row role="listitem" gap="md" style={styles.row}>
+        <IconDisc icon="alert" tint="danger" />
+        <Column grow gap="none">
+          {title !== "" && (
+            <Text variant="strong" numberOfLines={2}>
+              {abbreviateText(title)}
+            </Text>
+          )}
+          {skip && <DiagnosticText table={table} diagnostic={skip} />}
+        </Column>
+      </Row>
+    );
+  }
+  const isOnWishlist = item.status === "wishlist";
+  return (
+    <Column role="listitem" gap="sm" style={styles.row}>
+      <ItemSummary item={item} />
+      {(isOnWishlist || skip) && (
+        <Row wrap>
+          {isOnWishlist && (
+            <Pill icon="heart" tint="brand" label={t("common.tabs.wishlist")} />
+          )}
+          {skip && <Pill label={t("transfer.diagnostics.importedBefore")} />}
+        </Row>
+      )}
+      {warnings.map((warning, index) => (
+        <DiagnosticText key={index} table={table} diagnostic={warning} />
+      ))}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+}));

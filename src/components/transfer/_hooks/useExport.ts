@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAccount } from "@/hooks/useAccount";
+import { useArchive } from "@/hooks/useArchive";
+import {
+  planExport,
+  serializePart,
+  type ExportOptions,
+  type ExportPart,
+} from "@/lib/transfer";
+import { useServices } from "@/services/context";
+import { showSnack } from "@/ui";
+import { useProgressTask } from "./useProgressTask";
+
+const DEFAULT_OPTIONS: ExportOptions = { format: "csv", scope: "all" };
+
+/**
+ * Each part is shared by its own tap and can be shared again, because neither
+ * platform reports whether the share sheet was completed or cancelled.
+ */
+export function useExport() {
+  const { t } = useTranslation();
+  const archive = useArchive();
+  const { documents } = useServices();
+  const userId = useAccount().account?.id ?? null;
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  /** Empty unless a multi-part export has started. */
+  const [parts, setParts] = useState<ExportPart[]>([]);
+  const [sharedIndexes, setSharedIndexes] = useState<number[]>([]);
+  const { progress, runTask } = useProgressTask(() =>
+    showSnack({ failure: true, message: t("transfer.export.failed") }),
+  );
+
+  function changeOptions(changes: Partial<ExportOptions>) {
+    setOptions({ ...options, ...changes });
+    setParts([]);
+    setSharedIndexes([]);
+  }
+
+  function sharePart(partIndex: number) {
+    return runTask(async () => {
+      const allParts =
+        parts.length > 0 ? parts : await planExport(archive, options);
+      const part = allParts[partIndex];
+      if (!part) return;
+      const file = await serializePart(archive, part, userId);
+      await documents.share(file);
+      if (allParts.length === 1) return;
+      setParts(allParts);
+      setSharedIndexes([...sharedIndexes, partIndex]);
+    });
+  }
+
+  return {
+    options,
+    changeOptions,
+    parts,
+    sharedIndexes,
+    isBusy: progress !== null,
+    sharePart,
+  };
+}

@@ -1,0 +1,7 @@
+import type { Mapping, Table } from "@/lib/transfer";
+
+export interface MappingEditorProps {
+  table: Table;
+  mapping: Mapping;
+  onChange(mapping: Mapping): void;
+}
