@@ -10,6 +10,5 @@ export { copyItems, listCopyableItems } from "./copyItems";
 export { cleanUpDevice, eraseDevice } from "./deviceCleanup";
 export { createSyncEngine, type SyncEngine } from "./engine";
 export { getSyncErrorCode, type SyncErrorCode } from "./errors";
-export { protectImported } from "./imported";
 export { importRecords } from "./importRecords";
 export type { SyncState } from "./types";

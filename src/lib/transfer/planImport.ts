@@ -27,10 +27,6 @@ export interface ImportPlan {
   importedBeforeCount: number;
 }
 
-export function isLiveItem(archive: Archive, id: string): boolean {
-  return archive.getItem(id)?.deletedAt === null;
-}
-
 export function markImportedBefore(row: ParsedRow): ParsedRow {
   const { rowNumber, title: value } = row;
   return {
@@ -70,7 +66,8 @@ export async function planImport(
       item.updatedAt = 0;
     }
     usedIds.add(item.id);
-    return isLiveItem(archive, item.id) ? markImportedBefore(row) : row;
+    const isLive = archive.getItem(item.id)?.deletedAt === null;
+    return isLive ? markImportedBefore(row) : row;
   });
 
   const validRows = rows.filter((row) => row.item);

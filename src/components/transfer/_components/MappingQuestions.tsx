@@ -20,12 +20,16 @@ import type { MappingEditorProps } from "../_lib/types";
 
 const NOTATION_OPTIONS = {
   decimalMark: [
-    { notation: ".", labelKey: "decimalPoint", example: "1,234.50" },
-    { notation: ",", labelKey: "decimalComma", example: "1.234,50" },
+    { valueNotation: ".", labelKey: "decimalPoint", example: "1,234.50" },
+    { valueNotation: ",", labelKey: "decimalComma", example: "1.234,50" },
   ],
   dateOrder: [
-    { notation: "dayFirst", labelKey: "dayFirst", example: "31/12/2024" },
-    { notation: "monthFirst", labelKey: "monthFirst", example: "12/31/2024" },
+    { valueNotation: "dayFirst", labelKey: "dayFirst", example: "31/12/2024" },
+    {
+      valueNotation: "monthFirst",
+      labelKey: "monthFirst",
+      example: "12/31/2024",
+    },
   ],
 } as const;
 
@@ -85,14 +89,18 @@ function NotationQuestion({
   const column = getColumnLabel(t, table, columnIndex);
   return (
     <QuestionCard question={t(`transfer.questions.${kind}`, { column, value })}>
-      {NOTATION_OPTIONS[kind].map(({ notation, labelKey, example }) => (
+      {NOTATION_OPTIONS[kind].map(({ valueNotation, labelKey, example }) => (
         <Choice
-          key={notation}
+          key={valueNotation}
           kind="radio"
           label={t(`transfer.questions.${labelKey}`)}
           detail={example}
-          checked={mapping.columns[columnIndex]?.notation === notation}
-          onChange={() => onChange(setNotation(mapping, columnIndex, notation))}
+          checked={
+            mapping.columns[columnIndex]?.valueNotation === valueNotation
+          }
+          onChange={() =>
+            onChange(setNotation(mapping, columnIndex, valueNotation))
+          }
         />
       ))}
     </QuestionCard>

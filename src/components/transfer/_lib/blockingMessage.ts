@@ -18,7 +18,7 @@ export function getBlockingMessage(
   if (!hasTitleSource(mapping)) return t("transfer.questions.needsTitle");
   if (!hasTypeSource(mapping)) return t("transfer.questions.needsType");
   const unanswered = ambiguities.find(
-    ({ columnIndex }) => !mapping.columns[columnIndex]?.notation,
+    ({ columnIndex }) => !mapping.columns[columnIndex]?.valueNotation,
   );
   if (!unanswered) return undefined;
   const column = getColumnLabel(t, table, unanswered.columnIndex);

@@ -42,10 +42,10 @@ export function assignField(
 export function setNotation(
   mapping: Mapping,
   columnIndex: number,
-  notation: Notation,
+  valueNotation: Notation,
 ): Mapping {
   const columns = mapping.columns.map((column, index) =>
-    index === columnIndex ? { ...column, notation } : column,
+    index === columnIndex ? { ...column, valueNotation } : column,
   );
   return { ...mapping, columns };
 }

@@ -63,18 +63,20 @@ function getDetector(field: Field | null): NotationDetector | undefined {
  */
 export function resolveNotations(table: Table, mapping: Mapping) {
   const ambiguities: Ambiguity[] = [];
-  const notations = mapping.columns.map(({ field, notation }, columnIndex) => {
-    const detector = getDetector(field);
-    if (!detector) return undefined;
-    const values = getSampleValues(table, columnIndex, Infinity);
-    const detected = new Set(values.map(detector.detectNotation));
-    detected.delete(undefined);
-    if (table.format === "json" && isPriceField(field)) detected.add(".");
-    if (detected.size === 1) return [...detected][0];
+  const notations = mapping.columns.map(
+    ({ field, valueNotation }, columnIndex) => {
+      const detector = getDetector(field);
+      if (!detector) return undefined;
+      const values = getSampleValues(table, columnIndex, Infinity);
+      const detected = new Set(values.map(detector.detectNotation));
+      detected.delete(undefined);
+      if (table.format === "json" && isPriceField(field)) detected.add(".");
+      if (detected.size === 1) return [...detected][0];
 
-    const value = values.find(detector.isAmbiguous);
-    if (value) ambiguities.push({ kind: detector.kind, columnIndex, value });
-    return notation;
-  });
+      const value = values.find(detector.isAmbiguous);
+      if (value) ambiguities.push({ kind: detector.kind, columnIndex, value });
+      return valueNotation;
+    },
+  );
   return { notations, ambiguities };
 }

@@ -32,7 +32,7 @@ export interface ColumnMapping {
   /** Of several columns mapped to one field, the lowest rank is read first. */
   rank: number;
   /** The user's choice, for a column whose values are ambiguous. */
-  notation?: Notation;
+  valueNotation?: Notation;
 }
 
 /** How the rows of a table become items. */

@@ -72,7 +72,7 @@ function createTypeColumns(type: ItemType, options: RowParserOptions) {
     (columnsByField.get(field) ?? []).map((columnIndex): ColumnParser => {
       const parseCell = PARSER_FACTORIES[field]({
         header: table.headers[columnIndex] ?? "",
-        notation: notations[columnIndex],
+        valueNotation: notations[columnIndex],
         isNativeLayout: mapping.isNativeLayout,
         defaultCurrency: mapping.defaultCurrency,
         isPhotoAvailable,

@@ -38,7 +38,7 @@ export interface RowState {
 
 export interface ColumnContext {
   header: string;
-  notation: Notation | undefined;
+  valueNotation: Notation | undefined;
   isNativeLayout: boolean;
   defaultCurrency: string;
   isPhotoAvailable(reference: PhotoReference): boolean;

@@ -29,9 +29,14 @@ export function parseQuantity(cell: string, column: ColumnContext) {
   return column.isNativeLayout ? undefined : 1;
 }
 
-export function parseReleaseDate(cell: string, { notation }: ColumnContext) {
+export function parseReleaseDate(
+  cell: string,
+  { valueNotation }: ColumnContext,
+) {
   const order =
-    notation === "dayFirst" || notation === "monthFirst" ? notation : undefined;
+    valueNotation === "dayFirst" || valueNotation === "monthFirst"
+      ? valueNotation
+      : undefined;
   const orderedResult = parseCalendarDate(cell, { order });
   // In a column of mixed orders, 25/12/2019 still has only one valid reading.
   const result = orderedResult.ok ? orderedResult : parseCalendarDate(cell);
