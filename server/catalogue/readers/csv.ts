@@ -41,7 +41,10 @@ function splitCells(chunks: AsyncIterable<string>): AsyncIterable<string[][]> {
       if (!output.push(rows)) input.pause();
     },
     complete: () => output.push(null),
-    error: (error) => output.destroy(error),
+    error(error) {
+      input.destroy();
+      output.destroy(error);
+    },
   });
   return output;
 }

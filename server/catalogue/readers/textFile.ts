@@ -1,6 +1,6 @@
 import { createReadStream } from "node:fs";
 import { stat } from "node:fs/promises";
-import type { Readable } from "node:stream";
+import { pipeline, type Readable } from "node:stream";
 import { createGunzip } from "node:zlib";
 
 /** Receives the fraction of the file that has been read, from 0 to 1. */
@@ -13,8 +13,9 @@ export async function* readTextChunks(
 ): AsyncGenerator<string> {
   const { size } = await stat(path);
   const file = createReadStream(path);
+  // An error in either stream is thrown by the iteration below.
   const bytes: Readable = /\.gz$/i.test(path)
-    ? file.compose(createGunzip())
+    ? pipeline(file, createGunzip(), () => {})
     : file;
   const decoder = new TextDecoder("utf-8", { fatal: true });
   try {
