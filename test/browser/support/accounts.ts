@@ -7,7 +7,7 @@ import { createHttpClient } from "@/lib/api/client";
 import { expect, getButton, getField } from "./test";
 
 export function generateEmail() {
-  return `${randomUUID().slice(0, 8)}@example.com`;
+  return `collector+${randomUUID().slice(0, 8)}@example.com`;
 }
 
 export function getAccountsApi() {

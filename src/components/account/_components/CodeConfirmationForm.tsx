@@ -50,7 +50,7 @@ export function CodeConfirmationForm({ purpose, email, onChangeEmail }: Props) {
           name="email"
           end={
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               color="accent"
               label={t("account.code.changeEmail")}
               onPress={onChangeEmail}

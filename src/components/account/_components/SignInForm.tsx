@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useApi } from "@/hooks/useApi";
+import { space } from "@/theme";
 import { Button, Card, Notice, Row, Text } from "@/ui";
 import { useAccountForm } from "../_hooks/useAccountForm";
 import { EmailField } from "./EmailField";
@@ -55,6 +56,7 @@ export function SignInForm() {
           kind="quiet"
           label={t("account.signIn.forgotPassword")}
           onPress={() => navigateWithEmail("/reset-password")}
+          style={styles.resetLink}
         />
       </Card>
       <Row wrap gap="none" style={styles.signUpRow}>
@@ -72,4 +74,7 @@ export function SignInForm() {
   );
 }
 
-const styles = StyleSheet.create({ signUpRow: { justifyContent: "center" } });
+const styles = StyleSheet.create({
+  resetLink: { marginTop: -space.xs, marginBottom: -space.sm },
+  signUpRow: { justifyContent: "center" },
+});
