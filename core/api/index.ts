@@ -7,7 +7,6 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   signedOut: 401,
   wrongPassword: 403,
   notFound: 404,
-  conflict: 409,
   tooLarge: 413,
   unsupportedType: 415,
   tooManyRequests: 429,
