@@ -73,7 +73,6 @@ function startApp(lanAddress: string | undefined) {
     EXPO_PUBLIC_API_URL: `http://${hostname}:${SERVER_PORT}`,
     REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
   };
-  // Expo reads the terminal in raw mode, where Ctrl-C reaches only that process.
   trackChild(
     spawn(process.execPath, args, {
       cwd: ROOT_DIRECTORY,
@@ -81,7 +80,9 @@ function startApp(lanAddress: string | undefined) {
       stdio: "inherit",
     }),
   ).once("exit", (exitCode) => shutDown(exitCode ?? 0));
-  console.log(`Rafta is starting at http://localhost:${APP_PORT}`);
+  console.log(
+    `Rafta is starting at http://localhost:${APP_PORT} (the first page load builds it, which can take a minute)`,
+  );
   if (lanAddress) {
     console.log(
       `A phone's development build opens http://${lanAddress}:${APP_PORT}`,
