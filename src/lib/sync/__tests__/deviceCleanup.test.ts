@@ -7,8 +7,8 @@ import {
   eraseDevice,
   markOwnerDeleted,
   openAccountArchive,
-  protectImported,
 } from "..";
+import { protectImported } from "../imported";
 import { createMemoryPhotoFiles } from "../../../../test/standIns/memoryPhotoFiles";
 import { memoryStorage } from "../../../../test/standIns/memoryStorage";
 import { createItem, createJpeg } from "../../../../test/support/records";

@@ -23,7 +23,7 @@ export function createPriceParser(
   field: PriceField,
   column: ColumnContext,
 ): CellParser {
-  const decimalMark = column.notation === "," ? "," : ".";
+  const decimalMark = column.valueNotation === "," ? "," : ".";
   const headerCurrency = getHeaderCurrency(column.header);
   return (cell, state) => {
     const result = parseAmount(cell, {
