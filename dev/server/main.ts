@@ -4,6 +4,7 @@ import { buildServer } from "../../server/buildServer";
 import { migrateDatabase, openDatabase } from "../../server/database";
 import { startServer } from "../../server/startServer";
 import { loadSampleCatalogue } from "./catalogue";
+import { CORS_OPTIONS } from "./cors";
 import { createDatabaseIfMissing, describeLocalFailure } from "./localDatabase";
 import { loadLogins } from "./logins";
 import { serveSampleFeeds } from "./news";
@@ -27,13 +28,7 @@ try {
     log: process.stdout,
   };
   const server = await buildServer(services);
-  // The web build is served from another port. Phones have no origin.
-  server.app.register(cors, {
-    origin: /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/,
-    methods: ["GET", "HEAD", "POST", "PUT", "DELETE"],
-    exposedHeaders: ["retry-after"],
-    maxAge: 3600,
-  });
+  server.app.register(cors, CORS_OPTIONS);
   server.app.addHook("onClose", () => feeds.close());
   console.log(`Rafta's server is at ${await startServer(server, services)}`);
 } catch (error) {
