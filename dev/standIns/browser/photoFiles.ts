@@ -2,25 +2,31 @@ import { createStore, del, get, keys, set } from "idb-keyval";
 import type { PhotoFiles } from "@/services/types";
 
 const files = createStore("rafta-photos", "entries");
-const addresses = new Map<string, string>();
+const objectUrls = new Map<string, string>();
+
+async function readFile(name: string) {
+  return (await get<Uint8Array<ArrayBuffer>>(name, files)) ?? null;
+}
 
 export const photoFiles: PhotoFiles = {
   names: () => keys<string>(files),
   async address(name) {
-    const file = addresses.has(name) ? undefined : await get<Blob>(name, files);
-    if (file) addresses.set(name, URL.createObjectURL(file));
-    return addresses.get(name) ?? null;
+    const bytes = objectUrls.has(name) ? null : await readFile(name);
+    if (bytes) {
+      objectUrls.set(
+        name,
+        URL.createObjectURL(new Blob([bytes], { type: "image/jpeg" })),
+      );
+    }
+    return objectUrls.get(name) ?? null;
   },
-  async read(name) {
-    const file = await get<Blob>(name, files);
-    return file ? new Uint8Array(await file.arrayBuffer()) : null;
-  },
+  read: readFile,
   async write(name, bytes) {
-    await set(name, new Blob([bytes], { type: "image/jpeg" }), files);
-    addresses.delete(name);
+    await set(name, bytes, files);
+    objectUrls.delete(name);
   },
   async remove(name) {
     await del(name, files);
-    addresses.delete(name);
+    objectUrls.delete(name);
   },
 };
