@@ -28,7 +28,7 @@ export const transfer = {
     malformedQuotes:
       "Row {row, number} has a quotation mark out of place, or the file is cut off there. Fix that row, or save the file again from your spreadsheet.",
     malformedJson:
-      "This JSON file is cut off or damaged. Export it again and choose the new file.",
+      "This JSON file is cut off or has a syntax error, such as a stray comma. Fix it or export it again.",
     unknownJson:
       "This JSON file has no list of items. Choose a Rafta export, or export a CSV from the other app.",
     newerVersion:

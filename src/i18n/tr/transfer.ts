@@ -30,7 +30,7 @@ export const transfer: typeof english = {
     malformedQuotes:
       "{row, number}. satırda yanlış yerde bir tırnak işareti var ya da dosya orada kesilmiş. O satırı düzelt ya da dosyayı tablo programından yeniden kaydet.",
     malformedJson:
-      "Bu JSON dosyası yarım kalmış ya da bozulmuş. Yeniden dışa aktarıp yeni dosyayı seç.",
+      "Bu JSON dosyası yarım kalmış ya da içinde fazladan virgül gibi bir yazım hatası var. Düzelt ya da yeniden dışa aktar.",
     unknownJson:
       "Bu JSON dosyasında parça listesi yok. Bir Rafta dosyası seç ya da diğer uygulamadan CSV al.",
     newerVersion:

@@ -7,7 +7,16 @@ import {
   listNonEmptyColumns,
 } from "@/lib/transfer";
 import { space, themedStyles } from "@/theme";
-import { Button, Choice, Column, Icon, Sheet, Text, Touchable } from "@/ui";
+import {
+  Button,
+  Chip,
+  Chips,
+  Column,
+  Icon,
+  Sheet,
+  Text,
+  Touchable,
+} from "@/ui";
 import {
   formatSampleValues,
   getColumnLabel,
@@ -15,55 +24,94 @@ import {
 } from "../_lib/labels";
 import type { MappingEditorProps } from "../_lib/types";
 
-interface Props extends MappingEditorProps {
-  onClose(): void;
+interface ColumnRowProps extends MappingEditorProps {
+  columnIndex: number;
+  isExpanded: boolean;
+  onToggle(): void;
 }
 
-function FieldSheet({
+function ColumnRow({
   table,
   mapping,
   columnIndex,
+  isExpanded,
+  onToggle,
   onChange,
-  onClose,
-}: Props & { columnIndex: number }) {
+}: ColumnRowProps) {
   const { t } = useTranslation();
-  const title = getColumnLabel(t, table, columnIndex);
-  const fields = listFieldOptions(mapping, table.headers[columnIndex] ?? "");
-  const currentField = mapping.columns[columnIndex]?.field;
+  const styles = useStyles();
+  const samples = useMemo(
+    () => formatSampleValues(table, columnIndex),
+    [table, columnIndex],
+  );
+  const field = mapping.columns[columnIndex]?.field;
+  const columnLabel = getColumnLabel(t, table, columnIndex);
+  const fieldLabel = field
+    ? getFieldLabel(t, field)
+    : t("transfer.columns.omitted");
+  const options = [
+    null,
+    ...listFieldOptions(mapping, table.headers[columnIndex] ?? ""),
+  ];
   return (
-    <Sheet title={title} onClose={onClose}>
-      <View role="radiogroup" aria-label={title}>
-        {[null, ...fields].map((field) => (
-          <Choice
-            key={field ?? "omit"}
-            kind="radio"
-            label={field ? getFieldLabel(t, field) : t("transfer.columns.omit")}
-            checked={field === currentField}
-            onChange={() => {
-              onClose();
-              if (field === currentField) return;
-              onChange(assignField(mapping, columnIndex, field));
-            }}
-          />
-        ))}
-      </View>
-    </Sheet>
+    <View style={styles.row}>
+      <Touchable
+        aria-label={`${columnLabel}: ${fieldLabel}`}
+        aria-expanded={isExpanded}
+        accessibilityHint={samples}
+        onPress={onToggle}
+        style={styles.summary}
+      >
+        <Column grow gap="none">
+          <Text variant="label" numberOfLines={2}>
+            {columnLabel}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {samples}
+          </Text>
+        </Column>
+        <Text
+          variant={field ? "label" : "small"}
+          color={field ? "accent" : "muted"}
+          style={styles.field}
+        >
+          {fieldLabel}
+        </Text>
+        <Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.options}>
+          <Chips role="radiogroup" label={columnLabel}>
+            {options.map((option) => (
+              <Chip
+                key={option ?? "omit"}
+                label={
+                  option ? getFieldLabel(t, option) : t("transfer.columns.omit")
+                }
+                selected={option === field}
+                onPress={() => {
+                  onToggle();
+                  if (option === field) return;
+                  onChange(assignField(mapping, columnIndex, option));
+                }}
+              />
+            ))}
+          </Chips>
+        </View>
+      )}
+    </View>
   );
 }
 
-export function ColumnsSheet({ onClose, ...editorProps }: Props) {
-  const { table, mapping } = editorProps;
+export function ColumnsSheet({
+  onClose,
+  ...editorProps
+}: MappingEditorProps & { onClose(): void }) {
+  const { table } = editorProps;
   const { t } = useTranslation();
   const styles = useStyles();
-  const [editedIndex, setEditedIndex] = useState<number>();
-  const columns = useMemo(
-    () =>
-      listNonEmptyColumns(table).map((columnIndex) => ({
-        columnIndex,
-        samples: formatSampleValues(table, columnIndex),
-      })),
-    [table],
-  );
+  const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
+  const columnIndexes = useMemo(() => listNonEmptyColumns(table), [table]);
   return (
     <Sheet
       title={t("transfer.columns.title")}
@@ -71,61 +119,33 @@ export function ColumnsSheet({ onClose, ...editorProps }: Props) {
       footer={<Button label={t("common.done")} onPress={onClose} />}
     >
       <View style={styles.list}>
-        {columns.map(({ columnIndex, samples }) => {
-          const field = mapping.columns[columnIndex]?.field;
-          const columnLabel = getColumnLabel(t, table, columnIndex);
-          const fieldLabel = field
-            ? getFieldLabel(t, field)
-            : t("transfer.columns.omitted");
+        {columnIndexes.map((columnIndex) => {
+          const isExpanded = columnIndex === expandedIndex;
           return (
-            <Touchable
+            <ColumnRow
               key={columnIndex}
-              aria-label={`${columnLabel}: ${fieldLabel}`}
-              accessibilityHint={samples}
-              onPress={() => setEditedIndex(columnIndex)}
-              style={styles.row}
-            >
-              <Column grow gap="none">
-                <Text variant="label" numberOfLines={2}>
-                  {columnLabel}
-                </Text>
-                <Text variant="caption" color="muted" numberOfLines={1}>
-                  {samples}
-                </Text>
-              </Column>
-              <Text
-                variant={field ? "label" : "small"}
-                color={field ? "accent" : "muted"}
-                style={styles.field}
-              >
-                {fieldLabel}
-              </Text>
-              <Icon name="chevron-forward" size={18} />
-            </Touchable>
+              {...editorProps}
+              columnIndex={columnIndex}
+              isExpanded={isExpanded}
+              onToggle={() => setExpandedIndex(isExpanded ? null : columnIndex)}
+            />
           );
         })}
       </View>
-      {editedIndex !== undefined && (
-        <FieldSheet
-          {...editorProps}
-          columnIndex={editedIndex}
-          onClose={() => setEditedIndex(undefined)}
-        />
-      )}
     </Sheet>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  list: { marginVertical: -space.md },
-  row: {
+  list: { marginVertical: -space.lg },
+  row: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  summary: {
     minHeight: 56,
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
     paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.hairline,
   },
   field: { maxWidth: "40%", textAlign: "right" },
+  options: { paddingBottom: space.sm },
 }));

@@ -11,6 +11,7 @@ describe("the proposed mapping", () => {
     ["alis_fiyati", "5", "purchasePrice"],
     ["Card #", "045", "cardNumber"],
     ["Value (TL)", "5", "currentValue"],
+    ["Değer（TL）", "5", "currentValue"],
     ["Durum", "Çok iyi", "condition"],
     ["Durum", "Alınacak", "status"],
     ["Tür", "Figür", "type"],

@@ -81,6 +81,17 @@ it.each([
   },
 );
 
+it.each([
+  ["issueNumber", "45.0", "45"],
+  ["issueNumber", "23.2", "23.2"],
+  ["cardNumber", "#045", "045"],
+  ["currency", "usd.", "USD"],
+  ["currency", "TL", "TRY"],
+  ["createdAt", "2026-01-02 12:30:00+0300", Date.UTC(2026, 0, 2, 9, 30)],
+])("reads the %s %s as %s", async (field, value, expected) => {
+  expect((await importRow({ [field]: value })).item[field]).toBe(expected);
+});
+
 it("keeps a price in a second currency in the notes", async () => {
   const { item } = await importRow({
     purchasePrice: "₺500",

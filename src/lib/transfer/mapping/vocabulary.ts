@@ -81,7 +81,7 @@ const findFieldMatches = createMatcher({
 
 /** Splits off a bracketed qualifier or a trailing currency: "Value (TL)", "Price USD". */
 function splitHeader(header: string) {
-  const text = header.slice(0, MAX_TERM_LENGTH);
+  const text = header.slice(0, MAX_TERM_LENGTH).normalize("NFKC");
   const bracketMatch = /^(.+?)[([](.*)[)\]]$/.exec(text);
   const [, name = "", qualifier = ""] =
     bracketMatch ?? /^(.+)[ _](\S{1,3})$/.exec(text) ?? [];

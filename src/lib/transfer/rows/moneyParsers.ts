@@ -1,19 +1,20 @@
 import { currencyOfSign, parseAmount } from "@rafta/core/money";
 import { memoizeByKey } from "@/lib/archive/reads/memoize";
 import type { PriceField } from "../fileFormat";
-import { getHeaderCurrency } from "../mapping/vocabulary";
+import { getHeaderCurrency, normalizeTerm } from "../mapping/vocabulary";
 import type { CellParser, ColumnContext } from "./types";
 
-const CURRENCY_CODE = /^[a-z]{3}$/i;
+const CURRENCY_CODE = /^[A-Z]{3}$/;
 
 export function createCurrencyParser(column: ColumnContext): CellParser {
-  const getSignCurrency = memoizeByKey((cell: string) =>
-    currencyOfSign(cell, column.defaultCurrency),
-  );
+  const getCurrency = memoizeByKey((cell: string) => {
+    const code = normalizeTerm(cell).toUpperCase();
+    return CURRENCY_CODE.test(code)
+      ? code
+      : currencyOfSign(cell, column.defaultCurrency);
+  });
   return (cell, state) => {
-    const code = CURRENCY_CODE.test(cell) ? cell.toUpperCase() : null;
-    state.currency =
-      state.isExported && code ? code : (getSignCurrency(cell) ?? code);
+    state.currency = getCurrency(cell);
     if (!state.currency) return "unknownValue";
   };
 }

@@ -18,7 +18,12 @@ import { isTotalLabel, parseItemType } from "../mapping/vocabulary";
 import type { Row, Table } from "../table/types";
 import { PARSED_FIELDS, PARSER_FACTORIES } from "./cellParsers";
 import { groupColumnsByField, groupColumnsForType } from "./columnsByField";
-import { formatNoteLine, normalizeLine, truncateText } from "./text";
+import {
+  formatNoteLine,
+  normalizeItemNumber,
+  normalizeLine,
+  truncateText,
+} from "./text";
 import type {
   CellParser,
   ColumnContext,
@@ -177,7 +182,7 @@ export function createRowParser(options: RowParserOptions) {
     const { value } = findNonEmptyCell(row, columns.number);
     const number = EMPTY_PLACEHOLDERS.includes(value)
       ? null
-      : value.replace(/^#/, "");
+      : normalizeItemNumber(value);
     return {
       ...series,
       value: composeTitle(type, series.value, number, language),

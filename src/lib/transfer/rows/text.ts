@@ -10,6 +10,11 @@ export function normalizeLine(cell: string, { isExported }: RowState): string {
   return cell.normalize("NFC").replace(SPACES_AND_CONTROLS, " ").trim() || cell;
 }
 
+/** Removes the formatting around an issue or card number: "#45" and "45.0" become "45". */
+export function normalizeItemNumber(cell: string): string {
+  return cell.replace(/^#\s*(?=\S)/, "").replace(/^(\d+)[.,]00?$/, "$1");
+}
+
 /** Truncates `text` without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
   return text

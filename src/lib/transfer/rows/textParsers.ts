@@ -7,7 +7,7 @@ import {
 import { memoizeByKey } from "@/lib/archive/reads/memoize";
 import { LIST_SEPARATOR } from "../fileFormat";
 import { findHeaderMatches, parseCondition } from "../mapping/vocabulary";
-import { formatNoteLine, normalizeLine } from "./text";
+import { formatNoteLine, normalizeItemNumber, normalizeLine } from "./text";
 import type { CellParser, ColumnContext } from "./types";
 
 export function createLineParser(
@@ -18,6 +18,14 @@ export function createLineParser(
     if (line.length > ITEM_LIMITS.line) return "overLimit";
     state.item[field] = line;
   };
+}
+
+export function createItemNumberParser(
+  field: "issueNumber" | "cardNumber",
+): CellParser {
+  const parseLine = createLineParser(field);
+  return (cell, state) =>
+    parseLine(state.isExported ? cell : normalizeItemNumber(cell), state);
 }
 
 /** A column that is not named as notes keeps its header: "Artist: Jeff Smith". */

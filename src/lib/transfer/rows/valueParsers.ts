@@ -1,5 +1,6 @@
 import { parseCalendarDate } from "@rafta/core/dates";
 import { CODE_TYPES, ITEM_LIMITS, type Status } from "@rafta/core/item";
+import { parseISO } from "date-fns/parseISO";
 import { normalizeTerm, parseBoolean } from "../mapping/vocabulary";
 import type { ColumnContext } from "./types";
 
@@ -9,9 +10,9 @@ import type { ColumnContext } from "./types";
 const INTEGER =
   /^(?:vol\.?|volume|cilt|#|x)? ?(\d+)(?:[.,]00?)?(?: ?adet|x)?$/i;
 
-/** The ISO 8601 forms that ECMAScript requires `Date.parse` to accept. */
-const ISO_TIMESTAMP =
-  /^[12]\d{3}-\d\d-\d\d(T\d\d:\d\d(:\d\d(\.\d{3})?)?(Z|[+-]\d\d:\d\d)?)?$/;
+const ISO_DATE_PREFIX = /^[12]\d{3}-\d\d-\d\d/;
+/** The format of an export, which `Date.parse` reads much faster than `parseISO`. */
+const UTC_TIMESTAMP = /^[\d-]{10}T\d\d:\d\d:\d\d\.\d{3}Z$/;
 
 function parseInteger(cell: string, maximum: number) {
   const value = Number(INTEGER.exec(cell.normalize("NFKC"))?.[1]);
@@ -44,7 +45,10 @@ export function parseReleaseDate(
 }
 
 export function parseTimestamp(cell: string) {
-  const timestamp = ISO_TIMESTAMP.test(cell) ? Date.parse(cell) : NaN;
+  if (!ISO_DATE_PREFIX.test(cell)) return undefined;
+  const timestamp = UTC_TIMESTAMP.test(cell)
+    ? Date.parse(cell)
+    : parseISO(cell).getTime();
   return timestamp >= 0 ? timestamp : undefined;
 }
 
