@@ -1,3 +1,4 @@
+import { createAccount, signIn } from "./support/accounts";
 import {
   expect,
   expectAccessible,
@@ -53,4 +54,16 @@ test("a failed first load can be retried", async ({ page }) => {
   await page.unroute(NEWS_REQUEST);
   await getButton(page, "Try again").click();
   await expect(getText(page, HEADLINE)).toBeVisible();
+});
+
+test("a failed refresh does not persist the access token", async ({ page }) => {
+  await signIn(page, await createAccount());
+  await page.goto("/news");
+  await expect(getText(page, HEADLINE)).toBeVisible();
+  await page.route(NEWS_REQUEST, (route) => route.abort());
+  await getButton(page, "Refresh").click();
+  await expect
+    .poll(() => readPersistedQueries(page))
+    .toContain('"status":"error"');
+  expect(await readPersistedQueries(page)).not.toContain("Bearer");
 });
