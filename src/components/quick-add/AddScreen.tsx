@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useKept } from "@/hooks/useKept";
 import { lastItemTypeSlot } from "@/lib/lastItemType";
-import { Column, Menu, MenuTile, Screen, SectionHeading } from "@/ui";
-import { ScanTile } from "./_components/ScanTile";
+import { Column, Row, Screen, SectionHeading } from "@/ui";
+import { MethodTile } from "./_components/MethodTile";
 import { StatusSwitch } from "./_components/StatusSwitch";
 import { TrayBanner } from "./_components/TrayBanner";
 import { TypeGrid } from "./_components/TypeGrid";
@@ -30,28 +31,34 @@ export function AddScreen() {
       }
     >
       <TrayBanner />
-      <Column gap="sm">
+      <Column gap="sm" style={styles.stretch}>
         <SectionHeading title={t("quickAdd.add.typeHeading")} />
         <TypeGrid value={type} onChange={setType} />
       </Column>
-      <Column gap="sm">
+      <Column gap="sm" style={styles.stretch}>
         <SectionHeading title={t("quickAdd.add.methodHeading")} />
-        <ScanTile onPress={() => openMethod("/scan")} />
-        <Menu>
-          <MenuTile
-            icon="keypad"
+        <MethodTile
+          isPrimary
+          icon="barcode-outline"
+          label={t("scanner.title")}
+          detail={t("quickAdd.add.scanDetail")}
+          onPress={() => openMethod("/scan")}
+        />
+        <Row style={styles.stretch}>
+          <MethodTile
+            icon="keypad-outline"
             label={t("scanner.typeCode")}
-            detail={t("quickAdd.add.typeCodeDetail")}
             onPress={() => openMethod("/type-code")}
           />
-          <MenuTile
-            icon="create"
+          <MethodTile
+            icon="create-outline"
             label={t("quickAdd.add.manual")}
-            detail={t("quickAdd.add.manualDetail")}
             onPress={() => openMethod("/item/new")}
           />
-        </Menu>
+        </Row>
       </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stretch: { flexGrow: 1 } });

@@ -54,9 +54,9 @@ export function ReviewScreen() {
             message={t("quickAdd.review.emptyMessage")}
           >
             <Button
-              icon="barcode-outline"
-              label={t("scanner.title")}
-              onPress={() => router.dismissTo("/scan?mode=batch")}
+              icon="add"
+              label={t("common.tabs.add")}
+              onPress={() => router.dismissTo("/add")}
             />
           </EmptyState>
         )}

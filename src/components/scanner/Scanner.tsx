@@ -7,7 +7,7 @@ import { Viewfinder } from "./_components/Viewfinder";
 import type { ScanOptions } from "./_hooks/useBarcodeEvents";
 import { useCameraAccess } from "./_hooks/useCameraAccess";
 
-const COMPACT_HEIGHT = 200;
+const COMPACT_HEIGHT = 160;
 
 interface Props extends ScanOptions {
   /** Renders a short preview above other content, and nothing if the camera is unavailable. */
@@ -67,6 +67,7 @@ export function Scanner({ isCompact, children, ...scanOptions }: Props) {
       {permission && isVisible && (
         <Viewfinder
           {...scanOptions}
+          isCompact={isCompact}
           onMountError={() => setHasMountError(true)}
         />
       )}

@@ -3,10 +3,8 @@ export const quickAdd = {
     status: { owned: "To collection", wishlist: "To wishlist" },
     typeHeading: "What are you adding?",
     methodHeading: "How?",
-    scanDetail: "One barcode or a whole stack",
-    typeCodeDetail: "ISBN, EAN or UPC",
+    scanDetail: "One barcode or a stack",
     manual: "Manual",
-    manualDetail: "One item or a whole run",
   },
   keepScanning: "Keep scanning",
   keepScanningDetail: "Add a whole stack at once",
@@ -85,7 +83,7 @@ export const quickAdd = {
       unreachable:
         "You are offline, so an item entered without its code may be missed.",
     },
-    ownedNumbers: "You have {numbers} in this series",
+    ownedNumbers: "Owned in this series: {numbers}",
     copies: "{count, plural, one {# copy} other {# copies}}",
     copyAdded: "Another copy of {title} added",
     addToCollection: "Add to collection",
@@ -95,6 +93,7 @@ export const quickAdd = {
   },
   attach: {
     title: "Attach the code to an item",
+    confirm: "Attach the code",
     toItem: "Attach the code to {title}",
     done: "Code attached to {title}",
     emptyTitle: "No items match",

@@ -6,9 +6,7 @@ export const quickAdd: typeof english = {
     typeHeading: "Ne ekliyorsun?",
     methodHeading: "Nasıl?",
     scanDetail: "Tek barkod ya da bütün raf",
-    typeCodeDetail: "ISBN, EAN ya da UPC",
     manual: "Elle gir",
-    manualDetail: "Tek parça ya da bütün seri",
   },
   keepScanning: "Art arda tara",
   keepScanningDetail: "Hepsini tek seferde ekle",
@@ -95,6 +93,7 @@ export const quickAdd: typeof english = {
   },
   attach: {
     title: "Kodu bir parçaya bağla",
+    confirm: "Kodu bağla",
     toItem: "Kodu bağla: {title}",
     done: "Kod bağlandı: {title}",
     emptyTitle: "Eşleşen parça yok",

@@ -23,6 +23,7 @@ export function CheckActions({ code, issue, result, onSearch }: Props) {
   const [purchasedItem, setPurchasedItem] = useState<Item | null>(null);
   const { verdict, items, product } = result;
   const [firstItem] = items;
+  const isOnWishlist = verdict === "wishlist" || verdict === "probablyWishlist";
 
   function openForm(status: Status) {
     router.navigate({
@@ -84,14 +85,15 @@ export function CheckActions({ code, issue, result, onSearch }: Props) {
           onPress={() => incrementQuantity(firstItem)}
         />
       )}
-      {verdict === "wishlist" && firstItem ? (
+      {isOnWishlist && firstItem && (
         <Button
           grow
           compact
           label={t("wishlist.gotIt")}
           onPress={() => setPurchasedItem(firstItem)}
         />
-      ) : (
+      )}
+      {verdict !== "wishlist" && (
         <Button
           grow
           compact

@@ -9,7 +9,7 @@ import { useLookup } from "@/hooks/useLookup";
 import type { Archive } from "@/lib/archive";
 import { lastItemTypeSlot } from "@/lib/lastItemType";
 import { space } from "@/theme";
-import { Card, Column, Text, TextField } from "@/ui";
+import { Column, Text, TextField } from "@/ui";
 import { useLocale } from "../_hooks/useLocale";
 import { checkCode, type CheckResult } from "../_lib/checkCode";
 import { CheckActions } from "./CheckActions";
@@ -60,41 +60,45 @@ export function CheckResultPanel({ code, onSearch }: Props) {
     ),
   );
   const caveatKey = getCaveatKey(result, lookupStatus);
+  // A shared code can list many items, so its actions go above them.
+  const isSharedCode = ["series", "assortment"].includes(result.verdict);
+  const actions = (
+    <CheckActions
+      code={code}
+      issue={result.hasIssueInput ? issueText.trim() : ""}
+      result={result}
+      onSearch={onSearch}
+    />
+  );
 
   return (
     <Column style={styles.panel}>
-      <Card>
-        <VerdictBanner code={code} result={result} />
-        {result.hasIssueInput && (
-          <TextField
-            label={t("common.fields.issueNumber")}
-            placeholder={t("quickAdd.issuePlaceholder")}
-            inputMode="numeric"
-            enterKeyHint="done"
-            value={issueText}
-            onChangeText={setIssueText}
-          />
-        )}
-        {caveatKey && (
-          <Text variant="small" color="muted">
-            {t(`quickAdd.check.caveats.${caveatKey}`)}
-          </Text>
-        )}
-        {result.ownedNumbers.length > 0 && (
-          <Text variant="label">
-            {t("quickAdd.check.ownedNumbers", {
-              numbers: describeRuns(result.ownedNumbers),
-            })}
-          </Text>
-        )}
-        <CheckActions
-          code={code}
-          issue={issueText.trim()}
-          result={result}
-          onSearch={onSearch}
+      <VerdictBanner code={code} result={result} />
+      {result.hasIssueInput && (
+        <TextField
+          label={t("common.fields.issueNumber")}
+          placeholder={t("quickAdd.issuePlaceholder")}
+          inputMode="numeric"
+          enterKeyHint="done"
+          value={issueText}
+          onChangeText={setIssueText}
         />
-      </Card>
+      )}
+      {caveatKey && (
+        <Text variant="small" color="muted">
+          {t(`quickAdd.check.caveats.${caveatKey}`)}
+        </Text>
+      )}
+      {result.ownedNumbers.length > 0 && (
+        <Text variant="label">
+          {t("quickAdd.check.ownedNumbers", {
+            numbers: describeRuns(result.ownedNumbers),
+          })}
+        </Text>
+      )}
+      {isSharedCode && actions}
       <MatchingItems code={code} result={result} />
+      {!isSharedCode && actions}
       {match && <SourceCredit source={match.source} />}
     </Column>
   );

@@ -28,12 +28,14 @@ export function DuplicateChoice({ plannedRow }: { plannedRow: PlannedRow }) {
         <Chip
           label={t("item.sameCode.addCopy")}
           selected={isCopy}
+          icon={isCopy ? "checkmark" : undefined}
           disabled={!isCopyAllowed}
           onPress={() => setDuplicateAction(row, "addCopy")}
         />
         <Chip
           label={t("item.sameCode.saveSeparately")}
           selected={!isCopy}
+          icon={isCopy ? undefined : "checkmark"}
           onPress={() => setDuplicateAction(row, "saveSeparately")}
         />
       </Chips>

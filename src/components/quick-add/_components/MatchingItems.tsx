@@ -2,8 +2,10 @@ import { fold } from "@rafta/core/text";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { ConditionPill, ItemRow } from "@/components/shelf";
-import { Button, Column, IconButton, Pill, Row, SearchField, Text } from "@/ui";
+import { space } from "@/theme";
+import { Button, Column, Pill, Row, SearchField, Text } from "@/ui";
 import { useAttachCode } from "../_hooks/useAttachCode";
 import type { CheckResult } from "../_lib/checkCode";
 
@@ -38,39 +40,39 @@ export function MatchingItems({ code, result: { verdict, items } }: Props) {
           {t("quickAdd.attach.emptyTitle")}
         </Text>
       )}
-      <Column gap="none">
+      <Column gap="none" style={styles.list}>
         {filteredItems.slice(0, visibleCount).map((item) => (
-          <ItemRow
-            key={item.id}
-            item={item}
-            onPress={() => router.navigate(`/item/${item.id}`)}
-            end={
-              isUnconfirmed &&
-              item.code === null && (
-                <IconButton
-                  icon="link"
-                  color="accent"
-                  label={t("quickAdd.attach.toItem", { title: item.title })}
-                  onPress={() => attachCode(item)}
-                />
-              )
-            }
-          >
-            <Row wrap gap="xs">
-              {item.status === "owned" ? (
-                <Pill
-                  label={t("quickAdd.check.copies", { count: item.quantity })}
-                />
-              ) : (
-                <Pill
-                  tint="brand"
-                  icon="heart"
-                  label={t("common.tabs.wishlist")}
-                />
-              )}
-              {item.condition && <ConditionPill condition={item.condition} />}
-            </Row>
-          </ItemRow>
+          <Column key={item.id} gap="none">
+            <ItemRow
+              item={item}
+              onPress={() => router.navigate(`/item/${item.id}`)}
+            >
+              <Row wrap gap="xs">
+                {item.status === "owned" ? (
+                  <Pill
+                    label={t("quickAdd.check.copies", { count: item.quantity })}
+                  />
+                ) : (
+                  <Pill
+                    tint="brand"
+                    icon="heart"
+                    label={t("common.tabs.wishlist")}
+                  />
+                )}
+                {item.condition && <ConditionPill condition={item.condition} />}
+              </Row>
+            </ItemRow>
+            {isUnconfirmed && item.code === null && (
+              <Button
+                compact
+                icon="link"
+                label={t("quickAdd.attach.confirm")}
+                aria-label={t("quickAdd.attach.toItem", { title: item.title })}
+                onPress={() => attachCode(item)}
+                style={styles.attach}
+              />
+            )}
+          </Column>
         ))}
       </Column>
       {filteredItems.length > visibleCount && (
@@ -83,3 +85,9 @@ export function MatchingItems({ code, result: { verdict, items } }: Props) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels the last row's bottom margin.
+  list: { marginBottom: -space.sm },
+  attach: { marginBottom: space.sm },
+});

@@ -7,6 +7,7 @@ import { Icon, IconDisc, Text, Touchable } from "@/ui";
 
 /** Fits three tiles in a row on a 320-point screen at the default font scale. */
 const MIN_TILE_WIDTH = 88;
+const TALL_SCREEN_HEIGHT = 700;
 
 interface Props {
   value: ItemType;
@@ -16,7 +17,9 @@ interface Props {
 export function TypeGrid({ value, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const { height, fontScale } = useWindowDimensions();
+  const minWidth = MIN_TILE_WIDTH * fontScale;
+  const iconSize = height < TALL_SCREEN_HEIGHT ? 36 : 56;
   return (
     <View
       role="radiogroup"
@@ -31,7 +34,7 @@ export function TypeGrid({ value, onChange }: Props) {
           onPress={() => onChange(type)}
           style={[styles.tile, { minWidth }, type === value && styles.selected]}
         >
-          <IconDisc icon={TYPE_ICONS[type]} tint={type} size={40} />
+          <IconDisc icon={TYPE_ICONS[type]} tint={type} size={iconSize} />
           <Text center variant="label">
             {t(`common.types.${type}`)}
           </Text>
@@ -47,11 +50,18 @@ export function TypeGrid({ value, onChange }: Props) {
 }
 
 const useStyles = themedStyles(({ colors, shadow }) => ({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  grid: {
+    flexGrow: 1,
+    alignContent: "stretch",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: space.sm,
+  },
   tile: {
     flexGrow: 1,
     flexBasis: "30%",
     alignItems: "center",
+    justifyContent: "center",
     gap: space.xs,
     paddingVertical: space.sm,
     borderWidth: 2,

@@ -1,24 +1,18 @@
 import { formatCode } from "@rafta/core/codes";
 import { seriesOf } from "@rafta/core/item";
 import { useTranslation } from "react-i18next";
-import type { TintName } from "@/theme";
-import {
-  Column,
-  IconDisc,
-  Row,
-  Text,
-  useAnnouncement,
-  type IconName,
-} from "@/ui";
+import { StyleSheet } from "react-native";
+import { radius, space, useTheme, type TintName } from "@/theme";
+import { Column, Icon, Row, Text, useAnnouncement, type IconName } from "@/ui";
 import type { CheckResult, Verdict } from "../_lib/checkCode";
 
 const VERDICT_STYLES: Record<Verdict, { tint: TintName; icon: IconName }> = {
   owned: { tint: "success", icon: "checkmark-circle" },
-  wishlist: { tint: "brand", icon: "heart" },
+  wishlist: { tint: "brand", icon: "heart-circle" },
   probablyOwned: { tint: "warning", icon: "help-circle" },
-  probablyWishlist: { tint: "warning", icon: "heart-half" },
-  series: { tint: "info", icon: "albums" },
-  assortment: { tint: "info", icon: "albums" },
+  probablyWishlist: { tint: "warning", icon: "help-circle" },
+  series: { tint: "info", icon: "help-circle" },
+  assortment: { tint: "info", icon: "layers" },
   issueMissing: { tint: "neutral", icon: "close-circle" },
   none: { tint: "neutral", icon: "close-circle" },
 };
@@ -30,6 +24,8 @@ interface Props {
 
 export function VerdictBanner({ code, result: { verdict, product } }: Props) {
   const { t } = useTranslation();
+  const { tint, icon } = VERDICT_STYLES[verdict];
+  const { fill: backgroundColor, ink: color } = useTheme().tints[tint];
   const heading = t(`quickAdd.check.verdicts.${verdict}`);
   // For these verdicts, the item cards below already show the title.
   const isExactMatch = ["owned", "wishlist", "assortment"].includes(verdict);
@@ -38,21 +34,20 @@ export function VerdictBanner({ code, result: { verdict, product } }: Props) {
     : product.title || seriesOf(product)?.name;
   useAnnouncement(heading);
   return (
-    <Row gap="md">
-      <IconDisc size={48} {...VERDICT_STYLES[verdict]} />
+    <Row gap="md" style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} size={36} tint={tint} />
       <Column grow gap="none" role="status">
-        <Text role="heading" aria-level={2} variant="heading">
+        <Text role="heading" aria-level={2} variant="heading" style={{ color }}>
           {heading}
         </Text>
-        {productName ? (
-          <Text variant="small" numberOfLines={2}>
-            {productName}
-          </Text>
-        ) : null}
-        <Text tabular variant="caption" color="muted" numberOfLines={1}>
-          {formatCode(code)}
+        <Text variant="small" numberOfLines={2} style={{ color }}>
+          {productName || formatCode(code)}
         </Text>
       </Column>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { padding: space.md, borderRadius: radius.card },
+});

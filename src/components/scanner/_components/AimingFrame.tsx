@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { radius, themedStyles } from "@/theme";
+import { radius, size, space, themedStyles } from "@/theme";
 
-const CORNER_SIZE = 28;
-const LINE_WIDTH = 4;
+const CORNER_SIZE = 32;
+const CORNER_WIDTH = 4;
 
 const CORNER_POSITIONS = [
   { top: 0, left: 0 },
@@ -11,41 +11,47 @@ const CORNER_POSITIONS = [
   { bottom: 0, left: 0, transform: [{ rotate: "270deg" }] },
 ];
 
-/** Dims the preview around a centred window, which is also the region searched for an add-on. */
-export function AimingFrame() {
+/** Dims the preview around its centre, which is the region searched for an add-on. */
+export function AimingFrame({ isCompact }: { isCompact?: boolean }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.overlay}>
-      <View style={styles.mask} />
-      <View style={styles.middleRow}>
-        <View style={styles.mask} />
-        <View style={styles.window}>
-          <View style={styles.corners}>
-            {CORNER_POSITIONS.map((position, index) => (
-              <View key={index} style={[styles.corner, position]} />
-            ))}
-          </View>
+      <View style={[styles.window, isCompact && styles.compactWindow]}>
+        <View style={styles.corners}>
+          {CORNER_POSITIONS.map((position, index) => (
+            <View key={index} style={[styles.corner, position]} />
+          ))}
         </View>
-        <View style={styles.mask} />
       </View>
-      <View style={styles.mask} />
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  overlay: { position: "absolute", inset: 0, pointerEvents: "none" },
-  mask: { flex: 1, backgroundColor: colors.scrim },
-  middleRow: { flexDirection: "row", height: "56%", maxHeight: 200, zIndex: 1 },
-  window: { width: "80%", maxWidth: 340, zIndex: 1 },
-  corners: { position: "absolute", inset: -LINE_WIDTH },
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+  window: {
+    width: "80%",
+    maxWidth: 320,
+    height: "46%",
+    maxHeight: 192,
+    borderRadius: radius.card,
+    boxShadow: `0 0 0 ${size.column}px ${colors.scrim}`,
+  },
+  compactWindow: { width: "54%", height: "68%" },
+  corners: { position: "absolute", inset: -space.sm },
   corner: {
     position: "absolute",
     width: CORNER_SIZE,
     height: CORNER_SIZE,
-    borderTopWidth: LINE_WIDTH,
-    borderLeftWidth: LINE_WIDTH,
-    borderTopLeftRadius: radius.tile,
-    borderColor: colors.onFill,
+    borderTopWidth: CORNER_WIDTH,
+    borderLeftWidth: CORNER_WIDTH,
+    borderTopLeftRadius: radius.sheet,
+    borderColor: colors.brand,
   },
 }));

@@ -12,10 +12,11 @@ const BARCODE_SETTINGS: BarcodeSettings = {
 };
 
 interface Props extends ScanOptions {
+  isCompact?: boolean;
   onMountError(): void;
 }
 
-export function Viewfinder({ onMountError, ...scanOptions }: Props) {
+export function Viewfinder({ isCompact, onMountError, ...scanOptions }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const cameraRef = useRef<CameraView>(null);
@@ -36,13 +37,15 @@ export function Viewfinder({ onMountError, ...scanOptions }: Props) {
         onBarcodeScanned={handleBarcode}
         onMountError={onMountError}
       />
-      <AimingFrame />
+      <AimingFrame isCompact={isCompact} />
       <Row style={styles.controls}>
-        <View style={styles.hint}>
-          <Text variant="small" color="onFill" maxFontSizeMultiplier={1.4}>
-            {t(isReadingAddOn ? "scanner.readingAddOn" : "scanner.aimHint")}
-          </Text>
-        </View>
+        {!isCompact && (
+          <View style={styles.hint}>
+            <Text variant="small" color="onFill" maxFontSizeMultiplier={1.4}>
+              {t(isReadingAddOn ? "scanner.readingAddOn" : "scanner.aimHint")}
+            </Text>
+          </View>
+        )}
         <IconButton
           role="switch"
           aria-checked={isTorchOn}
@@ -60,10 +63,9 @@ export function Viewfinder({ onMountError, ...scanOptions }: Props) {
 const useStyles = themedStyles(({ colors }) => ({
   controls: {
     position: "absolute",
-    left: space.lg,
-    right: space.lg,
-    bottom: space.sm,
-    justifyContent: "space-between",
+    left: space.md,
+    right: space.md,
+    bottom: space.md,
   },
   hint: {
     flexShrink: 1,
@@ -72,6 +74,10 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.scrim,
   },
-  torch: { borderRadius: radius.pill, backgroundColor: colors.scrim },
+  torch: {
+    marginLeft: "auto",
+    borderRadius: radius.pill,
+    backgroundColor: colors.scrim,
+  },
   torchOn: { backgroundColor: colors.fill },
 }));

@@ -12,17 +12,17 @@ import type { Documents } from "@/services/types";
 
 /** At this width, a code that spans a quarter of the picture has about 2 pixels per module. */
 const MAX_WIDTH = 1152;
-const CROP_ASPECT_RATIO = 3 / 2;
 
 /**
  * JPEG decoding blocks the JavaScript thread, so the image is decoded in
  * horizontal strips and barcode events are handled between them.
  */
-const STRIP_COUNT = 8;
-/** Strip indexes per attempt. The centre strips usually contain the whole code. */
+const STRIP_COUNT = 12;
+/** Strip indexes per attempt, from the centre outwards. A horizontal code needs only the first. */
 const STRIPS_BY_ATTEMPT = [
-  [2, 3, 4, 5],
-  [0, 1, 6, 7],
+  [4, 5, 6, 7],
+  [2, 3, 8, 9],
+  [0, 1, 10, 11],
 ];
 
 function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
@@ -31,10 +31,7 @@ function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
 
 function cropToCenter(picture: PictureRef): Promise<ImageRef> {
   const { width } = picture;
-  const height = Math.min(
-    picture.height,
-    Math.round(width / CROP_ASPECT_RATIO),
-  );
+  const height = Math.min(picture.height, width);
   const originY = Math.floor((picture.height - height) / 2);
   return renderImage(
     ImageManipulator.manipulate(picture)
