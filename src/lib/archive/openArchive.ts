@@ -89,7 +89,6 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
         notifyListeners(written);
       }
       await commitRecords(tables, records, onApplied, progress);
-      await orders.prepareTitleKeys();
       await orders.writeDueSnapshots();
       return async (undoProgress) => {
         // An erase replaces the state and leaves nothing to undo.

@@ -58,6 +58,19 @@ export function buildSearchText(text: string): string {
   }).join("");
 }
 
+const CHAR_CODE_A = 65;
+const ALPHABET_LENGTH = 26;
+
+/** A bit for each of the letters A to Z that starts a word in `searchText`. */
+export function getInitialsMask(searchText: string): number {
+  let mask = 0;
+  for (let index = 0; index < searchText.length; index++) {
+    const bit = searchText.charCodeAt(index) - CHAR_CODE_A;
+    if (bit < ALPHABET_LENGTH && bit >= 0) mask |= 1 << bit;
+  }
+  return mask;
+}
+
 /** Alternative readings of a query. Search text matches if it includes every term of one reading. */
 export type SearchQuery = readonly (readonly string[])[];
 

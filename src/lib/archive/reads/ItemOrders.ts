@@ -1,29 +1,30 @@
-import { numberOf } from "@rafta/core/item";
-import { isTombstone } from "@rafta/core/sync";
-import { compareKeys, sortKey, type Language } from "@rafta/core/text";
+import type { Language } from "@rafta/core/text";
 import type { EntryStore } from "../storage/EntryStore";
-import {
-  encodeCurrency,
-  NO_VALUE,
-  type ItemTable,
-} from "../storage/itemColumns";
-import { flatMapInSlices } from "../timeSlicing";
+import { encodeCurrency, type ItemTable } from "../storage/itemColumns";
+import { createYielder, flatMapInSlices } from "../timeSlicing";
 import type { Sort } from "../types";
-import { findPartitionPoint, SortedIndex } from "./SortedIndex";
+import {
+  defineNumericOrder,
+  defineProductOrder,
+  defineTitleOrder,
+  getSection,
+  LAST_SECTION,
+} from "./orderDefinitions";
+import {
+  findPartitionPoint,
+  SortedIndex,
+  type IndexDefinition,
+} from "./SortedIndex";
 
-/** Re-sorting a title decodes about 16 records. The other orders compare columns only. */
-const MAX_TITLE_LAG = 32;
-const MAX_COLUMN_LAG = 2000;
-
-/** The section of the rows that lack the sorted value. It follows every other. */
-const LAST_SECTION = Number.MAX_SAFE_INTEGER;
-
-type IndexName = Sort["by"] | "product";
+interface TitleOrder {
+  index: SortedIndex;
+  getTitleKey(rowIndex: number): string;
+}
 
 /** The live items in each sort order, and by product key. */
 export class ItemOrders {
-  private readonly indexes: Record<IndexName, SortedIndex>;
-  private readonly titleKeys = new Map<number, string>();
+  private readonly indexes: Record<Sort["by"] | "product", SortedIndex>;
+  private readonly titleOrders: Record<Language, TitleOrder>;
 
   constructor(
     private readonly table: ItemTable,
@@ -31,56 +32,48 @@ export class ItemOrders {
     storedValues: ReadonlyMap<string, unknown>,
     public language: Language,
   ) {
-    const { category, cents, createdAt, released, productKey } = table.columns;
-    const createIndex = (
-      indexName: IndexName,
-      compareRows: (a: number, b: number) => number,
-      membership: readonly unknown[] = category,
-    ) => {
-      const name = `order/${indexName}`;
-      const maxSnapshotLag = MAX_COLUMN_LAG;
-      const definition = { name, maxSnapshotLag, membership, compareRows };
-      return new SortedIndex(table, definition, storedValues.get(name));
-    };
-    const createSectionedIndex = (by: Sort["by"], values: number[]) =>
-      createIndex(
-        by,
-        (a, b) =>
-          this.getSection(by, a) - this.getSection(by, b) ||
-          values[a]! - values[b]!,
+    function createIndex(definition: IndexDefinition) {
+      const storedValue = storedValues.get(definition.name);
+      return new SortedIndex(table, definition, storedValue);
+    }
+    function createTitleOrder(titleLanguage: Language): TitleOrder {
+      const { getTitleKey, ...definition } = defineTitleOrder(
+        table,
+        titleLanguage,
       );
-    this.indexes = {
-      title: this.createTitleIndex(storedValues),
-      added: createIndex("added", (a, b) => createdAt[a]! - createdAt[b]!),
-      price: createSectionedIndex("price", cents),
-      released: createSectionedIndex("released", released),
-      product: createIndex(
-        "product",
-        (a, b) => compareKeys(productKey[a]!, productKey[b]!),
-        productKey,
-      ),
+      return { index: createIndex(definition), getTitleKey };
+    }
+    this.titleOrders = {
+      en: createTitleOrder("en"),
+      tr: createTitleOrder("tr"),
     };
-    table.observers.push({ removeRow: (row) => this.titleKeys.delete(row) });
+    this.indexes = {
+      title: this.titleOrders[language].index,
+      added: createIndex(defineNumericOrder(table, "added", "createdAt")),
+      price: createIndex(defineNumericOrder(table, "price", "cents")),
+      released: createIndex(defineNumericOrder(table, "released", "released")),
+      product: createIndex(defineProductOrder(table)),
+    };
   }
 
   setLanguage(language: Language): void {
     this.language = language;
-    this.titleKeys.clear();
-    this.indexes.title = this.createTitleIndex(new Map());
+    this.indexes.title = this.titleOrders[language].index;
   }
 
-  getSortedRows({ by, descending }: Sort, homeCurrency = ""): number[] {
+  getSortedRows({ by, descending }: Sort, homeCurrency?: string): number[] {
     const rows = this.indexes[by].getRows();
+    const homeSection = homeCurrency && encodeCurrency(homeCurrency);
     const sections: number[][] = [];
     for (let start = 0; start < rows.length;) {
-      const section = this.getSection(by, rows[start]!);
-      const isInSection = (row: number) => this.getSection(by, row) === section;
+      const section = getSection(this.table, by, rows[start]!);
+      const isInSection = (rowIndex: number) =>
+        getSection(this.table, by, rowIndex) === section;
       const end = findPartitionPoint(rows, isInSection, start + 1);
       const sectionRows = rows.slice(start, end);
       if (descending && section !== LAST_SECTION) sectionRows.reverse();
-      if (section === encodeCurrency(homeCurrency)) {
-        sections.unshift(sectionRows);
-      } else sections.push(sectionRows);
+      if (section === homeSection) sections.unshift(sectionRows);
+      else sections.push(sectionRows);
       start = end;
     }
     return ([] as number[]).concat(...sections);
@@ -97,51 +90,19 @@ export class ItemOrders {
 
   /** Computes the sort keys of changed titles without blocking, so that the next read is quick. */
   async prepareTitleKeys(): Promise<void> {
-    if (!this.indexes.title.isSnapshotDue()) return;
-    const { unsortedRows } = this.indexes.title.partitionRows();
-    await flatMapInSlices(unsortedRows, (row) => this.getTitleKey(row));
+    const { index, getTitleKey } = this.titleOrders[this.language];
+    if (!index.isSnapshotDue()) return;
+    await flatMapInSlices(index.extractUnsortedRows(), getTitleKey);
   }
 
   /** Never rejects: a snapshot that could not be written is retried after the next write. */
   async writeDueSnapshots(): Promise<void> {
+    const yieldIfDue = createYielder();
+    await this.prepareTitleKeys();
     for (const index of Object.values(this.indexes)) {
       if (!index.isSnapshotDue()) continue;
+      await yieldIfDue();
       await Promise.allSettled([index.writeSnapshot(this.entryStore)]);
     }
-  }
-
-  /** Rows sort by section first, in either direction. Each currency is a section of the price order. */
-  private getSection(by: Sort["by"], rowIndex: number): number {
-    const { cents, currency, released } = this.table.columns;
-    if (by === "price") {
-      return cents[rowIndex] === NO_VALUE ? LAST_SECTION : currency[rowIndex]!;
-    }
-    const isUndated = by === "released" && released[rowIndex] === NO_VALUE;
-    return isUndated ? LAST_SECTION : 0;
-  }
-
-  private createTitleIndex(storedValues: ReadonlyMap<string, unknown>) {
-    const name = `order/title-${this.language}`;
-    const definition = {
-      name,
-      maxSnapshotLag: MAX_TITLE_LAG,
-      membership: this.table.columns.category,
-      compareRows: (a: number, b: number) =>
-        compareKeys(this.getTitleKey(a), this.getTitleKey(b)),
-    };
-    return new SortedIndex(this.table, definition, storedValues.get(name));
-  }
-
-  /** Equal titles sort by number. */
-  private getTitleKey(rowIndex: number): string {
-    const cachedKey = this.titleKeys.get(rowIndex);
-    if (cachedKey !== undefined) return cachedKey;
-    const item = this.table.peekRecord(rowIndex);
-    if (!item || isTombstone(item)) return "";
-    const key = [item.title, numberOf(item) ?? ""]
-      .map((text) => sortKey(text, this.language))
-      .join("\t");
-    this.titleKeys.set(rowIndex, key);
-    return key;
   }
 }

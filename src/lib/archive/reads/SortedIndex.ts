@@ -1,5 +1,6 @@
 import type { EntryStore } from "../storage/EntryStore";
-import type { ItemTable } from "../storage/itemColumns";
+import type { ItemColumnName, ItemTable } from "../storage/itemColumns";
+import { findRows } from "../storage/tables";
 
 export interface IndexDefinition {
   /** The name of the stored snapshot. */
@@ -8,6 +9,8 @@ export interface IndexDefinition {
   maxSnapshotLag: number;
   /** A column that is truthy for exactly the rows in the index. */
   membership: readonly unknown[];
+  /** The columns that `compareRows` reads. */
+  sortColumnNames: readonly ItemColumnName[];
   compareRows(a: number, b: number): number;
 }
 
@@ -33,6 +36,8 @@ interface Snapshot {
   rows: readonly number[];
 }
 
+const EMPTY_SNAPSHOT: Snapshot = { revision: 0, rows: [] };
+
 function isSnapshot(value: unknown): value is Snapshot {
   const { revision, rows }: Partial<Snapshot> = Object(value);
   return Number.isInteger(revision) && Array.isArray(rows);
@@ -44,74 +49,75 @@ function isSnapshot(value: unknown): value is Snapshot {
  * and never correctness.
  */
 export class SortedIndex {
-  private current: Snapshot;
-  private storedRevision: number;
-  private isVerified = false;
+  private rows: readonly number[];
+  private snapshotRevision: number;
+  /** 1 for each row whose position in `rows` is valid. Null until the snapshot is first used. */
+  private sortedFlags: Uint8Array | null = null;
+  private isStale = true;
 
   constructor(
     private readonly table: ItemTable,
     private readonly definition: IndexDefinition,
     storedValue: unknown,
   ) {
-    this.current = isSnapshot(storedValue)
-      ? storedValue
-      : { revision: 0, rows: [] };
-    this.storedRevision = this.current.revision;
+    const snapshot = isSnapshot(storedValue) ? storedValue : EMPTY_SNAPSHOT;
+    this.rows = snapshot.rows;
+    this.snapshotRevision = snapshot.revision;
     // The snapshot is ahead if the newest chunk is unreadable. New edits must still count as later.
-    table.revision = Math.max(table.revision, this.storedRevision);
+    table.revision = Math.max(table.revision, snapshot.revision);
+    table.observers.push({
+      columnNames: ["state", ...definition.sortColumnNames],
+      removeRow: (rowIndex) => {
+        this.sortedFlags?.fill(0, rowIndex, rowIndex + 1);
+        this.isStale = true;
+      },
+    });
   }
 
   getRows(): readonly number[] {
-    const { revision } = this.table;
-    if (!this.isVerified || this.current.revision !== revision) {
-      const { sortedRows, unsortedRows } = this.partitionRows();
-      this.current = {
-        revision,
-        rows: this.mergeRows(sortedRows, unsortedRows),
-      };
-      this.isVerified = true;
+    if (this.isStale) {
+      const unsortedRows = this.extractUnsortedRows();
+      this.rows = this.mergeRows(this.rows, unsortedRows);
+      for (const rowIndex of unsortedRows) this.sortedFlags![rowIndex] = 1;
+      this.isStale = false;
     }
-    return this.current.rows;
+    return this.rows;
   }
 
   isSnapshotDue(): boolean {
-    const lag = this.table.revision - this.storedRevision;
+    const lag = this.table.revision - this.snapshotRevision;
     return lag > this.definition.maxSnapshotLag;
   }
 
   async writeSnapshot(entryStore: EntryStore): Promise<void> {
     const snapshot = { revision: this.table.revision, rows: this.getRows() };
     await entryStore.writeValue(this.definition.name, snapshot);
-    this.storedRevision = snapshot.revision;
+    this.snapshotRevision = snapshot.revision;
   }
 
-  /** Splits the member rows into those whose position is still valid, and the rest. */
-  partitionRows(): { sortedRows: number[]; unsortedRows: number[] } {
+  /** Drops the rows whose position is no longer valid, and returns the members that then have none. */
+  extractUnsortedRows(): number[] {
+    const { rows, snapshotRevision, sortedFlags: previousFlags } = this;
     const { membership } = this.definition;
-    const { rows, revision } = this.current;
     const rowRevisions = this.table.columns.revision;
-    const isSorted = new Uint8Array(membership.length);
+    const sortedFlags = new Uint8Array(membership.length);
     const sortedRows: number[] = [];
     for (let position = 0; position < rows.length; position++) {
       const rowIndex = rows[position]!;
-      const isUnchanged = rowRevisions[rowIndex]! <= revision;
-      if (isUnchanged && membership[rowIndex] && !isSorted[rowIndex]) {
-        isSorted[rowIndex] = 1;
-        sortedRows.push(rowIndex);
-      }
+      const isValid = previousFlags
+        ? previousFlags[rowIndex]
+        : membership[rowIndex] && rowRevisions[rowIndex]! <= snapshotRevision;
+      if (!isValid) continue;
+      sortedFlags[rowIndex] = 1;
+      sortedRows.push(rowIndex);
     }
-    const unsortedRows: number[] = [];
-    for (let rowIndex = 0; rowIndex < membership.length; rowIndex++) {
-      if (!isSorted[rowIndex] && membership[rowIndex]) {
-        unsortedRows.push(rowIndex);
-      }
-    }
-    return { sortedRows, unsortedRows };
+    this.rows = sortedRows;
+    this.sortedFlags = sortedFlags;
+    return [...findRows(sortedFlags, 0)].filter((row) => membership[row]);
   }
 
-  /** Uses binary search, because comparing titles decodes records. */
-  private mergeRows(sortedRows: number[], unsortedRows: number[]): number[] {
-    if (unsortedRows.length === 0) return sortedRows;
+  /** Uses binary search, because comparing titles computes their sort keys. */
+  private mergeRows(sortedRows: readonly number[], unsortedRows: number[]) {
     const { compareRows } = this.definition;
     const compare = (a: number, b: number) => compareRows(a, b) || a - b;
     const mergedRows: number[] = [];

@@ -21,6 +21,7 @@ interface Subtotal {
 
 /** The count and value of a set of rows, per currency and category. */
 export class Subtotals {
+  readonly columnNames = ["category", "currency", "cents", "quantity"] as const;
   private readonly subtotals = new Map<number, Subtotal>();
 
   constructor(

@@ -1,34 +1,34 @@
 import type { ItemTable } from "../storage/itemColumns";
 
-export function appendToGroup<Key, Value>(
-  groups: Map<Key, Value[]>,
-  key: Key,
-  value: Value,
-): void {
-  const group = groups.get(key);
-  if (group) group.push(value);
-  else groups.set(key, [value]);
-}
-
-/** Maps each key to the rows that have it, and stays current as `table` changes. */
+/** Maps each key in a column to the rows that have it, and stays current as `table` changes. */
 export function createInvertedIndex(
   table: ItemTable,
-  getKeys: (rowIndex: number) => string[],
+  columnName: "labels" | "tags",
+  getKeys: (value: string) => string[],
 ): ReadonlyMap<string, readonly number[]> {
+  const column = table.columns[columnName];
   const rowsByKey = new Map<string, number[]>();
+
   function addRow(rowIndex: number) {
-    for (const key of getKeys(rowIndex)) {
-      appendToGroup(rowsByKey, key, rowIndex);
+    if (!column[rowIndex]) return;
+    const keys = getKeys(column[rowIndex]);
+    for (let position = 0; position < keys.length; position++) {
+      const rows = rowsByKey.get(keys[position]!);
+      if (rows) rows.push(rowIndex);
+      else rowsByKey.set(keys[position]!, [rowIndex]);
     }
   }
+
   function removeRow(rowIndex: number) {
-    for (const key of getKeys(rowIndex)) {
-      const rows = rowsByKey.get(key) ?? [];
+    if (!column[rowIndex]) return;
+    for (const key of getKeys(column[rowIndex])) {
+      const rows = rowsByKey.get(key)!;
       rows.splice(rows.indexOf(rowIndex), 1);
       if (rows.length === 0) rowsByKey.delete(key);
     }
   }
-  table.columns.id.forEach((_, rowIndex) => addRow(rowIndex));
-  table.observers.push({ addRow, removeRow });
+
+  for (let rowIndex = 0; rowIndex < column.length; rowIndex++) addRow(rowIndex);
+  table.observers.push({ columnNames: [columnName], addRow, removeRow });
   return rowsByKey;
 }

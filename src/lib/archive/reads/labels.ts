@@ -35,14 +35,19 @@ function parseLabels(text: string): Labels | null {
 
 /** The live rows per tag and per distinct `labels` value. Each index is built on first use. */
 export function createLabelIndexes(table: ItemTable) {
-  const { labels, tags } = table.columns;
+  const labelChanges = { revision: 0 };
+  table.observers.push({
+    columnNames: ["labels"],
+    removeRow: () => labelChanges.revision++,
+  });
   return {
+    labelChanges,
     parseLabels: memoizeByKey(parseLabels),
     getRowsByLabels: createLazy(() =>
-      createInvertedIndex(table, (row) => (labels[row] ? [labels[row]] : [])),
+      createInvertedIndex(table, "labels", (labels) => [labels]),
     ),
     getRowsByTag: createLazy(() =>
-      createInvertedIndex(table, (row) => splitList(tags[row]!)),
+      createInvertedIndex(table, "tags", splitList),
     ),
   };
 }

@@ -1,4 +1,5 @@
 import {
+  getInitialsMask,
   isSearchMatch,
   parseSearchQuery,
   type SearchQuery,
@@ -15,12 +16,18 @@ function isRefinement(query: SearchQuery, broaderQuery: SearchQuery): boolean {
   return query.every((terms) => isSearchMatch(terms.join(" "), broaderQuery));
 }
 
+/** The initials reject most rows without reading their text, and decide a one-letter term alone. */
 function filterByTerm(table: ItemTable, rows: readonly number[], term: string) {
-  const { searchText } = table.columns;
+  const { searchText, initials } = table.columns;
+  const initialBit = getInitialsMask(term);
+  const isInitialOnly = initialBit !== 0 && term.length === 1;
   const matches: number[] = [];
   for (let position = 0; position < rows.length; position++) {
     const rowIndex = rows[position]!;
-    if (searchText[rowIndex]!.includes(term)) matches.push(rowIndex);
+    if ((initials[rowIndex]! & initialBit) !== initialBit) continue;
+    if (isInitialOnly || searchText[rowIndex]!.includes(term)) {
+      matches.push(rowIndex);
+    }
   }
   return matches;
 }

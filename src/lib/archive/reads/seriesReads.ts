@@ -1,10 +1,6 @@
-import { numberOf, seriesKey, type Series } from "@rafta/core/item";
-import {
-  caseless,
-  compareKeys,
-  sortKey,
-  type Language,
-} from "@rafta/core/text";
+import { seriesKey, type Series } from "@rafta/core/item";
+import { compareKeys, sortKey, type Language } from "@rafta/core/text";
+import { CATEGORIES } from "../storage/categories";
 import type { ItemTable } from "../storage/itemColumns";
 import { getRecords } from "../storage/tables";
 import type { Archive, Query, SeriesGroup } from "../types";
@@ -22,9 +18,13 @@ interface SeriesRows {
 /** Sorts after every sort key. */
 const LAST_KEY = "\uffff";
 
+function getNameKey({ type, name }: Omit<Series, "maker">): string {
+  return seriesKey({ type, name, maker: null });
+}
+
 export function createSeriesReads(
   table: ItemTable,
-  { getRowsByLabels, parseLabels }: LabelIndexes,
+  { getRowsByLabels, parseLabels, labelChanges }: LabelIndexes,
   findRows: (query: Query) => readonly number[],
   getLanguage: () => Language,
 ): Pick<
@@ -36,7 +36,7 @@ export function createSeriesReads(
   );
 
   /** A series with several spellings takes that of its largest label set. */
-  const getSeriesByKey = memoizeByRevision(table, () => {
+  const getSeriesByKey = memoizeByRevision(labelChanges, () => {
     const seriesByKey = new Map<string, SeriesRows>();
     getRowsByLabels().forEach((rows, labels) => {
       const { series = null, seriesKey: key = "" } = parseLabels(labels) ?? {};
@@ -48,24 +48,36 @@ export function createSeriesReads(
     return seriesByKey;
   });
 
-  const listSeriesByName = memoizeByRevision(table, (language: Language) => {
-    const getKey = getKeyCache(language);
-    return Array.from(getSeriesByKey().values(), (seriesRows) => {
-      const { series, key } = seriesRows;
-      const nameKey = series ? `${getKey(series.name)}\t${key}` : LAST_KEY;
-      return { seriesRows, nameKey };
-    })
-      .sort((a, b) => compareKeys(a.nameKey, b.nameKey))
-      .map(({ seriesRows }) => seriesRows);
+  const getSeriesByName = memoizeByRevision(labelChanges, () => {
+    const seriesByName = new Map<string, SeriesRows[]>();
+    getSeriesByKey().forEach((seriesRows) => {
+      if (!seriesRows.series) return;
+      const key = getNameKey(seriesRows.series);
+      seriesByName.set(key, [...(seriesByName.get(key) ?? []), seriesRows]);
+    });
+    return seriesByName;
   });
+
+  const listSortedSeries = memoizeByRevision(
+    labelChanges,
+    (language: Language) => {
+      const getKey = getKeyCache(language);
+      return Array.from(getSeriesByKey().values(), (seriesRows) => {
+        const { series, key } = seriesRows;
+        const orderKey = series ? `${getKey(series.name)}\t${key}` : LAST_KEY;
+        return { seriesRows, orderKey };
+      })
+        .sort((a, b) => compareKeys(a.orderKey, b.orderKey))
+        .map(({ seriesRows }) => seriesRows);
+    },
+  );
 
   /** The sort is stable, so items without a number stay in the order of `rows`. */
   function sortByNumber(rows: readonly number[]): number[] {
     const getKey = getKeyCache(getLanguage());
     return rows
       .map((rowIndex) => {
-        const [item] = getRecords(table, [rowIndex]);
-        const number = item && numberOf(item);
+        const number = table.columns.number[rowIndex];
         return { rowIndex, numberKey: number ? getKey(number) : LAST_KEY };
       })
       .sort((a, b) => compareKeys(a.numberKey, b.numberKey))
@@ -77,6 +89,7 @@ export function createSeriesReads(
     { key, series, rows }: SeriesRows,
     titleRanks: Uint32Array,
   ): SeriesGroup {
+    const { category, number } = table.columns;
     const matches = rows.filter((rowIndex) => titleRanks[rowIndex]);
     return {
       key,
@@ -86,20 +99,22 @@ export function createSeriesReads(
         return series ? sortByNumber(matches) : matches;
       }),
       listNumbers: (status) =>
-        getRecords(table, series ? rows : [])
-          .filter((item) => item.status === status)
-          .flatMap((item) => numberOf(item) ?? []),
+        (series ? rows : [])
+          .filter((row) => CATEGORIES[category[row]!]?.status === status)
+          .map((row) => number[row]!)
+          .filter(Boolean),
     };
   }
 
   return {
     findSeriesGroups(query) {
       const titleRanks = new Uint32Array(table.columns.id.length);
-      findRows({ ...query, sort: undefined }).forEach((rowIndex, position) => {
-        titleRanks[rowIndex] = position + 1;
-      });
+      const matches = findRows({ ...query, sort: undefined });
+      for (let position = 0; position < matches.length; position++) {
+        titleRanks[matches[position]!] = position + 1;
+      }
       const isMatch = (rowIndex: number) => titleRanks[rowIndex];
-      const matchingSeries = listSeriesByName(getLanguage()).filter(
+      const matchingSeries = listSortedSeries(getLanguage()).filter(
         ({ rows }) => rows.some(isMatch),
       );
       const getGroup = memoizeByKey((seriesRows: SeriesRows) =>
@@ -114,13 +129,9 @@ export function createSeriesReads(
     findItemsInSeries: (series) =>
       getRecords(table, getSeriesByKey().get(seriesKey(series))?.rows ?? []),
 
-    findSeriesByName(type, name) {
-      const keyPrefix = seriesKey({ type, name, maker: null });
-      return [...getSeriesByKey().values()]
-        .filter(({ key }) => key.startsWith(keyPrefix))
+    findSeriesByName: (type, name) =>
+      [...(getSeriesByName().get(getNameKey({ type, name })) ?? [])]
         .sort((a, b) => b.rows.length - a.rows.length)
-        .flatMap(({ series }) => series ?? [])
-        .filter((series) => caseless(series.name) === caseless(name));
-    },
+        .flatMap(({ series }) => series ?? []),
   };
 }

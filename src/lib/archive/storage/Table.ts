@@ -39,8 +39,9 @@ export interface DerivedColumns<K extends RecordKind, Derived> {
   deriveValues(record: Records[K]): Derived;
 }
 
-/** Called before and after a row's record changes. */
-interface RowObserver {
+/** `removeRow` is called before, and `addRow` after, a row changes in any of `columnNames`. */
+interface RowObserver<Row> {
+  columnNames: readonly (keyof Row)[];
   removeRow(rowIndex: number): void;
   addRow?(rowIndex: number): void;
 }
@@ -57,7 +58,7 @@ export interface ChunkWrite {
 export class Table<K extends RecordKind, Derived extends object = object> {
   readonly columns: Columns<BaseRow & Derived>;
   readonly unreadableChunks = new Set<number>();
-  readonly observers: RowObserver[] = [];
+  readonly observers: RowObserver<BaseRow & Derived>[] = [];
   /** At least the highest revision of any row. */
   revision = 0;
   dirtyCount = 0;
@@ -196,12 +197,15 @@ export class Table<K extends RecordKind, Derived extends object = object> {
     dirtyFlags[rowIndex] = row.dirty;
     if (row.revision === columns.revision[rowIndex]) return;
 
-    for (const observer of this.observers) observer.removeRow(rowIndex);
+    const observers = this.observers.filter(({ columnNames }) =>
+      columnNames.some((name) => columns[name][rowIndex] !== row[name]),
+    );
+    for (const observer of observers) observer.removeRow(rowIndex);
     setRow(columns, rowIndex, row);
     this.rowIndexById.set(row.id, rowIndex);
     this.recordCache.delete(rowIndex);
     this.revision = Math.max(this.revision, row.revision);
-    for (const observer of this.observers) observer.addRow?.(rowIndex);
+    for (const observer of observers) observer.addRow?.(rowIndex);
   }
 
   private indexRows(): void {

@@ -1,9 +1,9 @@
 import { productKey } from "@rafta/core/codes";
-import { priceOf, type ItemFields } from "@rafta/core/item";
+import { numberOf, priceOf, type ItemFields } from "@rafta/core/item";
 import { toCents } from "@rafta/core/money";
 import type { Item } from "@rafta/core/records";
 import { caseless } from "@rafta/core/text";
-import { buildSearchText } from "../searchText";
+import { buildSearchText, getInitialsMask } from "../searchText";
 import { getCategoryIndex, NO_CATEGORY, type Category } from "./categories";
 import type { DerivedColumns, Table } from "./Table";
 
@@ -22,6 +22,9 @@ const EMPTY_VALUES = {
   createdAt: 0,
   /** YYYYMMDD, with zeros for an unknown month or day. */
   released: NO_VALUE,
+  title: "",
+  /** The issue, volume or card number. */
+  number: "",
   /** See `hashTitle`. */
   titleHash: NO_VALUE,
   productKey: "",
@@ -31,9 +34,12 @@ const EMPTY_VALUES = {
   tags: "",
   photoIds: "",
   searchText: "",
+  /** See `getInitialsMask`. */
+  initials: 0,
 };
 
 export type ItemTable = Table<"item", typeof EMPTY_VALUES>;
+export type ItemColumnName = keyof ItemTable["columns"];
 
 export const LABEL_FIELDS = [
   "type",
@@ -107,6 +113,7 @@ function deriveValues(item: Item): typeof EMPTY_VALUES {
     itemProductKey,
     item.notes,
   ];
+  const searchText = buildSearchText(searchedValues.join(" "));
   return {
     category: getCategoryIndex({
       status,
@@ -123,12 +130,15 @@ function deriveValues(item: Item): typeof EMPTY_VALUES {
       releaseDate === null
         ? NO_VALUE
         : Number(releaseDate.replace(/-/g, "").padEnd(8, "0")),
+    title: item.title,
+    number: numberOf(item) ?? "",
     titleHash: hashTitle(item.title),
     productKey: itemProductKey,
     labels: JSON.stringify(LABEL_FIELDS.map((field) => item[field])),
     tags,
     photoIds,
-    searchText: buildSearchText(searchedValues.join(" ")),
+    searchText,
+    initials: getInitialsMask(searchText),
   };
 }
 

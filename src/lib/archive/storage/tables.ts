@@ -24,7 +24,10 @@ export function createTables(
 }
 
 /** The indexes at which `column` holds `value`. */
-export function* findRows<Value>(column: readonly Value[], value: Value) {
+export function* findRows<Value>(
+  column: Pick<readonly Value[], "indexOf">,
+  value: Value,
+) {
   let rowIndex = column.indexOf(value);
   while (rowIndex !== -1) {
     yield rowIndex;
