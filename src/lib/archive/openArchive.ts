@@ -24,6 +24,9 @@ import { createClock } from "./writes/clock";
 import { commitRecords } from "./writes/commit";
 import { createEditPlanner } from "./writes/edits";
 
+/** Longer than the pause between two pages of a sync. */
+const SNAPSHOT_DEBOUNCE_MS = 2000;
+
 type Plan = () => readonly StoredRecord[] | Promise<StoredRecord[]>;
 
 async function loadState(options: ArchiveOptions, language: Language) {
@@ -52,16 +55,17 @@ function listReminders({ item, reminder }: Tables) {
     .sort((a, b) => a.fireAt - b.fireAt);
 }
 
-function* iterateDirtyRecords({ photo, item, reminder }: Tables) {
-  yield* iterateStoredRecords(item, findRows(item.columns.dirty, 1));
-  yield* iterateStoredRecords(photo, findRows(photo.columns.dirty, 1));
-  yield* iterateStoredRecords(reminder, findRows(reminder.columns.dirty, 1));
+function* iterateByDirtyFlag({ photo, item, reminder }: Tables, flag: 0 | 1) {
+  yield* iterateStoredRecords(item, findRows(item.columns.dirty, flag));
+  yield* iterateStoredRecords(photo, findRows(photo.columns.dirty, flag));
+  yield* iterateStoredRecords(reminder, findRows(reminder.columns.dirty, flag));
 }
 
-/** Opening only reads. Rejects with an `ArchiveError` if storage fails or holds a newer format. */
+/** Rejects with an `ArchiveError` if storage fails or holds a newer format. */
 export async function openArchive(options: ArchiveOptions): Promise<Archive> {
   let state = await loadState(options, options.language);
   let revision = 0;
+  let snapshotTimer: ReturnType<typeof setTimeout> | undefined;
   let writeQueue: Promise<unknown> = Promise.resolve();
   const listeners = new Set<(written: readonly StoredRecord[]) => void>();
 
@@ -75,10 +79,21 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
     return result;
   }
 
+  function writeOrderSnapshots() {
+    clearTimeout(snapshotTimer);
+    return enqueueTask(() => state.orders.writeDueSnapshots());
+  }
+
+  function scheduleSnapshots() {
+    clearTimeout(snapshotTimer);
+    if (!state.orders.hasDueSnapshots()) return;
+    snapshotTimer = setTimeout(writeOrderSnapshots, SNAPSHOT_DEBOUNCE_MS);
+  }
+
   function enqueueWrite(plan: Plan, progress?: Progress): Promise<Undo> {
     return enqueueTask(async () => {
       const writtenState = state;
-      const { tables, orders, edits } = state;
+      const { tables, edits } = state;
       const records = await plan();
       const planUndo = edits.prepareUndo(records);
       const previousRevisions = sumOverTables((table) => table.revision);
@@ -89,7 +104,7 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
         notifyListeners(written);
       }
       await commitRecords(tables, records, onApplied, progress);
-      await orders.writeDueSnapshots();
+      scheduleSnapshots();
       return async (undoProgress) => {
         // An erase replaces the state and leaves nothing to undo.
         const planIfCurrent = () => (state === writtenState ? planUndo() : []);
@@ -103,6 +118,7 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
     return counts.reduce((sum, count) => sum + count);
   }
 
+  scheduleSnapshots();
   return {
     name: options.name,
     get unreadableEntries() {
@@ -115,7 +131,8 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
         const table = state.tables[kind];
         return iterateStoredRecords(table, table.columns.id.keys());
       },
-      listDirtyRecords: () => iterateDirtyRecords(state.tables),
+      listDirtyRecords: () => iterateByDirtyFlag(state.tables, 1),
+      listCleanRecords: () => iterateByDirtyFlag(state.tables, 0),
       countDirtyRecords: () => sumOverTables((table) => table.dirtyCount),
       createEditStamps: (id, previous) =>
         state.clock.createEditStamps(id, previous),
@@ -137,7 +154,7 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
         await state.orders.prepareTitleKeys();
         revision++;
         notifyListeners([]);
-        await state.orders.writeDueSnapshots();
+        scheduleSnapshots();
       });
     },
 
@@ -173,6 +190,7 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
     async purgeExpiredRecords() {
       await enqueueWrite(() => state.edits.planExpiry());
     },
+    writeOrderSnapshots,
     eraseAllRecords: () =>
       enqueueTask(async () => {
         try {

@@ -52,10 +52,12 @@ export function buildSearchText(text: string): string {
     if (SIMPLE_WORD.test(compound)) words.add(compound);
     else for (const spelling of listSpellings(compound)) words.add(spelling);
   }
-  return Array.from(words, (word) => {
+  let searchText = "";
+  for (const word of words) {
     const markedWord = markWordStart(word);
-    return markedWord === word ? ` ${word}` : markedWord;
-  }).join("");
+    searchText += markedWord === word ? ` ${word}` : markedWord;
+  }
+  return searchText;
 }
 
 const CHAR_CODE_A = 65;

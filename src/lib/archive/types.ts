@@ -120,6 +120,7 @@ export interface RecordStore {
   ): StoredRecord<K> | undefined;
   listRecords<K extends RecordKind>(kind: K): Iterable<StoredRecord<K>>;
   listDirtyRecords(): Iterable<StoredRecord>;
+  listCleanRecords(): Iterable<StoredRecord>;
   countDirtyRecords(): number;
   /** The stamps of an edit made here and now, with `deletedAt` null. */
   createEditStamps(id: string, previous?: Stamps): Stamps;
@@ -197,6 +198,8 @@ export interface Archive {
   purgeItems(ids: readonly string[]): Promise<void>;
   /** Purges what was deleted over 30 days ago. Not for a synced archive: its server does that. */
   purgeExpiredRecords(): Promise<void>;
+  /** Stores the sort orders now, instead of shortly after the last write. They only speed up the next launch. */
+  writeOrderSnapshots(): Promise<void>;
   /** Removes every entry from storage, leaving an empty archive. */
   eraseAllRecords(): Promise<void>;
 }

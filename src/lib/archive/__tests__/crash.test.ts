@@ -85,6 +85,7 @@ const step = fc.record({
   stride: fc.constantFrom(1, 7, 100),
   fault: fc.constantFrom("none", "none", "failOnce", "full", "crash"),
   successfulWrites: fc.nat(3),
+  writesSnapshots: fc.boolean(),
 });
 
 const getIds = (entries) => entries.map(([id]) => id);
@@ -183,6 +184,7 @@ async function runSteps(steps) {
       step,
     );
     const [outcome] = await Promise.allSettled([result]);
+    if (step.writesSnapshots) await archive.writeOrderSnapshots();
     storage.beforeWrite = undefined;
 
     const expectedModel = new Map([...model, ...expected]);

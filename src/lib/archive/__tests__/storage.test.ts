@@ -1,4 +1,4 @@
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import {
   createArchive,
   createId,
@@ -21,6 +21,17 @@ describe("entries", () => {
     const writtenKeys = recordWrittenKeys(storage);
     await archive.updateItems([ids[200]], () => ({ title: "Renamed" }));
     expect(writtenKeys).toEqual([SECOND_CHUNK]);
+  });
+
+  test("a burst of writes is followed by one order snapshot", async () => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const { archive, storage } = await createArchive();
+    const writtenKeys = recordWrittenKeys(storage);
+    await archive.saveRecords({ items: createItems(50) });
+    await archive.saveRecords({ items: createItems(50, {}, 50) });
+    await vi.runAllTimersAsync();
+    expect(writtenKeys).toEqual([FIRST_CHUNK, FIRST_CHUNK, TITLE_ORDER]);
   });
 
   test("opening and reading write nothing", async () => {
@@ -68,7 +79,7 @@ describe("entries", () => {
     expect(storage.entries.has(`${FIRST_CHUNK}/part/1`)).toBe(true);
     const archive = await openTestArchive(storage);
     await archive.updateItems(ids, () => ({ notes: null }));
-    expect(await storage.keys()).toEqual([FIRST_CHUNK, TITLE_ORDER]);
+    expect(await storage.keys()).toEqual([FIRST_CHUNK]);
   });
 
   test("erasing empties one archive and spares the others", async () => {
@@ -111,10 +122,11 @@ describe("failed writes", () => {
     expect(storage.entries).toEqual(expectedEntries);
   });
 
-  test("a save succeeds even if its order snapshot cannot be written", async () => {
+  test("a failed order snapshot loses nothing and does not reject", async () => {
     const { archive, storage } = await createArchive();
-    failWrites(storage, 1);
     await archive.saveRecords({ items: createItems(100) });
+    failWrites(storage);
+    await archive.writeOrderSnapshots();
     expect(listTitles(await openTestArchive(storage))).toHaveLength(100);
   });
 });

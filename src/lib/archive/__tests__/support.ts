@@ -39,6 +39,7 @@ export async function createArchive(itemFields = [], options = {}) {
   const archive = await openTestArchive(storage, options);
   const items = itemFields.map((fields, index) => createItem(index, fields));
   await archive.saveRecords({ items });
+  await archive.writeOrderSnapshots();
   return { archive, storage, ids: items.map(({ id }) => id) };
 }
 

@@ -95,6 +95,10 @@ export class ItemOrders {
     await flatMapInSlices(index.extractUnsortedRows(), getTitleKey);
   }
 
+  hasDueSnapshots(): boolean {
+    return Object.values(this.indexes).some((index) => index.isSnapshotDue());
+  }
+
   /** Never rejects: a snapshot that could not be written is retried after the next write. */
   async writeDueSnapshots(): Promise<void> {
     const yieldIfDue = createYielder();

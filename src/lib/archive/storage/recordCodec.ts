@@ -39,6 +39,18 @@ const RECORD_FIELDS: { [K in RecordKind]: (keyof Records[K] & string)[] } = {
   reminder: [...STAMP_FIELDS, "itemId", "note", "fireAt", "done"],
 };
 
+function createTemplate(kind: RecordKind) {
+  const fields = ["id", ...RECORD_FIELDS[kind]];
+  return Object.fromEntries(fields.map((field) => [field, null]));
+}
+
+/** Copies of a template share one object shape. Adding 30 keys one by one would give a slow dictionary. */
+const RECORD_TEMPLATES = {
+  item: createTemplate("item"),
+  photo: createTemplate("photo"),
+  reminder: createTemplate("reminder"),
+};
+
 /** The result omits `id`, which has a column of its own. A tombstone is its stamps alone. */
 export function encodeRecord<K extends RecordKind>(
   kind: K,
@@ -60,8 +72,10 @@ export function decodeRecord<K extends RecordKind>(
   const isPurged = values.length === STAMP_FIELDS.length;
   const fields = isPurged ? STAMP_FIELDS : RECORD_FIELDS[kind];
   if (values.length !== fields.length) return undefined;
-  const record: Record<string, unknown> = { id };
+  const record: Record<string, unknown> = isPurged
+    ? { purged: true }
+    : { ...RECORD_TEMPLATES[kind] };
+  record.id = id;
   fields.forEach((field, index) => (record[field] = values[index]));
-  if (isPurged) record.purged = true;
   return record as Records[K] | Tombstone;
 }
