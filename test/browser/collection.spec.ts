@@ -196,3 +196,18 @@ test("scrolling reaches the last item of a long list", async ({ page }) => {
     expect(await getText(page, "Saga #200").count()).toBe(1);
   }).toPass({ intervals: [100] });
 });
+
+test("the scroll position is preserved after opening an item", async ({
+  page,
+}) => {
+  const numbers = Array.from({ length: 5000 }, (_, index) => index + 1);
+  await openAppWithItems(page, createSagaIssues(numbers));
+  await sortBy(page, "Title", "A to Z");
+  await getText(page, "Saga #2").hover();
+  await page.mouse.wheel(0, 3000);
+  await getText(page, "Saga #32").click();
+  await getButton(page, "Back").click();
+  await expect(
+    getItemCards(page).filter({ hasText: "Saga #32" }),
+  ).toBeInViewport();
+});

@@ -24,6 +24,7 @@ function loadProductionApp() {
   return getRootComponent();
 }
 
+jest.useFakeTimers();
 const App = loadProductionApp();
 
 async function pressControl(role, name) {

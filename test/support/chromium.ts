@@ -11,23 +11,23 @@ const PROGRAMS = [
 const APPLICATIONS = ["Chromium", "Google Chrome"];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = "" } = process.env;
-  const places = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
+  const pathDirectories = (process.env.PATH ?? "").split(delimiter);
+  const candidatePaths = process.env.CHROMIUM_PATH
+    ? [process.env.CHROMIUM_PATH]
     : [
         ...PROGRAMS.flatMap((name) =>
-          PATH.split(delimiter).map((folder) => join(folder, name)),
+          pathDirectories.map((directory) => join(directory, name)),
         ),
         ...APPLICATIONS.map(
           (name) => `/Applications/${name}.app/Contents/MacOS/${name}`,
         ),
       ];
-  const found = places.find(existsSync);
-  if (!found)
+  const executablePath = candidatePaths.find(existsSync);
+  if (!executablePath)
     throw new Error(
-      "Chromium was not found. Install it, or set CHROMIUM_PATH to its program.",
+      "Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.",
     );
-  return found;
+  return executablePath;
 }
 
 /** With a y4m file, the browser has a camera that films it. */

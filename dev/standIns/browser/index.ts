@@ -6,6 +6,7 @@ import { documents } from "./documents";
 import { photoFiles } from "./photoFiles";
 import { secrets } from "./secrets";
 import { storage } from "./storage";
+import "./unfocusedScreens.css";
 
 // Left alone, expo-camera fetches its browser decoder from a public CDN.
 prepareZXingModule({

@@ -15,6 +15,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 // Connects to the Metro dev server, which does not run in tests.
 jest.mock("@expo/metro-runtime", () => ({}));
 jest.mock("expo-crypto", () => ({
