@@ -1,13 +1,16 @@
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import {
   Carousel,
   Pagination,
   type CarouselPanGesture,
+  type CarouselRef,
 } from "react-native-reanimated-carousel";
 import { radius, size, space, themedStyles, useTheme } from "@/theme";
 import { PhotoImage } from "../PhotoImage";
+import { PhotoViewer } from "./PhotoViewer";
 
 const DOT_SIZE = 7;
 
@@ -22,6 +25,8 @@ export function PhotoCarousel({ photoIds }: { photoIds: string[] }) {
   const { colors } = useTheme();
   const dimensions = useWindowDimensions();
   const progress = useSharedValue(0);
+  const carouselRef = useRef<CarouselRef>(null);
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const count = photoIds.length;
   const width = Math.min(dimensions.width, size.column);
   const height = Math.min(width, dimensions.height / 2);
@@ -31,9 +36,15 @@ export function PhotoCarousel({ photoIds }: { photoIds: string[] }) {
     backgroundColor: colors.onFill,
   };
 
+  function closeViewer(index: number) {
+    setViewerIndex(null);
+    carouselRef.current?.scrollTo({ index, animated: false });
+  }
+
   return (
     <View style={styles.frame}>
       <Carousel
+        ref={carouselRef}
         data={photoIds}
         loop={false}
         scrollEnabled={count > 1}
@@ -42,17 +53,18 @@ export function PhotoCarousel({ photoIds }: { photoIds: string[] }) {
         onConfigurePanGesture={configurePanGesture}
         style={{ width, height }}
         renderItem={({ item: photoId, index }) => (
-          <View
-            role="img"
+          <Pressable
+            role="button"
             aria-label={t("item.photos.position", {
               position: index + 1,
               count,
             })}
+            onPress={() => setViewerIndex(index)}
             style={styles.page}
           >
             <PhotoImage photoId={photoId} size="thumbnail" blurRadius={24} />
             <PhotoImage photoId={photoId} size="full" contentFit="contain" />
-          </View>
+          </Pressable>
         )}
       />
       {count > 1 && (
@@ -65,6 +77,13 @@ export function PhotoCarousel({ photoIds }: { photoIds: string[] }) {
             activeDotStyle={{ ...dotStyle, opacity: 1 }}
           />
         </View>
+      )}
+      {viewerIndex !== null && (
+        <PhotoViewer
+          photoIds={photoIds}
+          initialIndex={viewerIndex}
+          onClose={closeViewer}
+        />
       )}
     </View>
   );
