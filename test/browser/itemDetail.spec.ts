@@ -1,0 +1,59 @@
+import { randomUUID } from "node:crypto";
+import { expectFieldValues, saveForm } from "./support/itemForm";
+import { openAppWithItems } from "./support/storage";
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getItemCards,
+  getRadio,
+  getTab,
+  getText,
+  test,
+} from "./support/test";
+
+test.beforeEach(async ({ page }) => {
+  const item = {
+    id: randomUUID(),
+    title: "Saga #7",
+    series: "Saga",
+    issueNumber: "7",
+    purchasePrice: "8.00",
+    currentValue: "10.00",
+    quantity: 3,
+  };
+  await openAppWithItems(page, [item], `/item/${item.id}`);
+});
+
+test("prices and the gain are totals over all copies", async ({ page }) => {
+  await expect(getText(page, "$30.00")).toBeVisible();
+  await expect(getText(page, "$24.00")).toBeVisible();
+  await expect(getText(page, "+$6.00")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("a confirmed delete can be undone", async ({ page }) => {
+  await getButton(page, "Delete").click();
+  await getButton(page.getByRole("dialog"), "Delete").click();
+  await expect(getText(page, "No items yet")).toBeVisible();
+  await getButton(page, "Undo").click();
+  await expect(getItemCards(page)).toContainText(["Saga #7"]);
+});
+
+test("an item moves to the wishlist", async ({ page }) => {
+  await getButton(page, "Move to wishlist").click();
+  await expect(getButton(page, "Move to collection")).toBeVisible();
+  await getButton(page, "Back").click();
+  await getTab(page, "Wishlist").click();
+  await expect(getItemCards(page)).toContainText(["Saga #7"]);
+});
+
+test("a comic saved as a card keeps its series and issue", async ({ page }) => {
+  await getButton(page, "Edit").click();
+  await getRadio(page, "Card").click();
+  await saveForm(page);
+  await getButton(page, "Edit").click();
+  await expect(getRadio(page, "Card")).toBeChecked();
+  await getRadio(page, "Comic").click();
+  await expectFieldValues(page, { Series: "Saga", Issue: "7" });
+});
