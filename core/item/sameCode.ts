@@ -43,10 +43,17 @@ export function sameCodeItem<Held extends ItemFields>(
   );
 }
 
-/** What changes when `incoming` joins `existing` as more copies. Its notes, photos and tags are kept. */
+/**
+ * The changes to `existing` when `incoming` is added to it as more copies.
+ * Notes, photos and tags are merged; an empty price is filled in if the currencies match.
+ */
 export function addCopy(existing: ItemFields, incoming: ItemFields) {
   const notes = new Set([existing.notes, incoming.notes].filter(Boolean));
+  const priceSource =
+    incoming.currency === existing.currency ? incoming : existing;
   return {
+    purchasePrice: existing.purchasePrice ?? priceSource.purchasePrice,
+    currentValue: existing.currentValue ?? priceSource.currentValue,
     quantity: existing.quantity + incoming.quantity,
     notes: [...notes].join("\n\n") || null,
     photoIds: [...new Set([...existing.photoIds, ...incoming.photoIds])],
