@@ -51,6 +51,19 @@ test("a half-filled form comes back after the app is killed", async ({
   ).toHaveJSProperty("naturalWidth", 30);
 });
 
+test("an empty form comes back if the app is killed while the camera is open", async ({
+  page,
+}) => {
+  await page.goto("/item/new?type=model_car");
+  const fileChooser = page.waitForEvent("filechooser");
+  await getButton(page, "Camera").click();
+  await fileChooser;
+  await waitForStoredDraft(page, "model_car");
+
+  await page.goto("/");
+  await expect(getField(page, "Scale")).toBeVisible();
+});
+
 test("a half-filled run comes back after the app is killed", async ({
   page,
 }) => {

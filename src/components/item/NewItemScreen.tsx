@@ -16,12 +16,12 @@ import {
   loadFormValues,
   type FormValues,
 } from "./_lib/formValues";
-import { createNextValues, findNextFocus } from "./_lib/nextItem";
+import { createNextValues, listRepeatedInputs } from "./_lib/nextItem";
 import { routeParamsSchema } from "./_lib/routeParams";
 
 interface FormSetup {
   draft: ItemDraft;
-  initialFocus?: InputName;
+  focusOrder?: InputName[];
   lookupCode?: string;
 }
 
@@ -67,7 +67,7 @@ export function NewItemScreen() {
     );
     return code
       ? { draft, lookupCode: code }
-      : { draft, initialFocus: "title" };
+      : { draft, focusOrder: ["title"] };
   }
   const [setup, setSetup] = useState(createInitialSetup);
 
@@ -75,7 +75,7 @@ export function NewItemScreen() {
     const values = createNextValues(saved, locale.language);
     setSetup({
       draft: createDraft(values),
-      initialFocus: findNextFocus(savedValues, values),
+      focusOrder: listRepeatedInputs(savedValues, values),
     });
   }
 

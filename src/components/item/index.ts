@@ -7,6 +7,7 @@ export { TagInput } from "./_components/inputs/TagInput";
 export { SourceCredit } from "./_components/SourceCredit";
 export { usePriceParser } from "./_hooks/usePriceParser";
 export { useTagValidator } from "./_hooks/useTagValidator";
+export { submitItem } from "./_lib/submitItem";
 export { DraftRunner } from "./DraftRunner";
 export { EditItemScreen } from "./EditItemScreen";
 export { ItemDetailScreen } from "./ItemDetailScreen";

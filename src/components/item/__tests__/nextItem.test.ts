@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { blankItem } from "@rafta/core/item";
 import { describe, expect, test } from "vitest";
-import { createNextValues, findNextFocus } from "../_lib/nextItem";
+import { findNextInput } from "../_lib/formLayout";
+import { createNextValues, listRepeatedInputs } from "../_lib/nextItem";
 import { createBlankForm, enterTexts, parseValidForm } from "./support";
 
 describe("createNextValues", () => {
@@ -52,18 +53,33 @@ describe("createNextValues", () => {
   });
 });
 
-describe("findNextFocus", () => {
+describe("listRepeatedInputs", () => {
   test.each([
-    [undefined, {}],
-    ["title", { title: "Year One" }],
-    ["purchasePrice", { purchasePrice: "5", notes: "Signed" }],
-  ])("is %s after also entering %j", (expected, texts) => {
+    [[], {}],
+    [["title"], { title: "Year One" }],
+    [["purchasePrice", "notes"], { purchasePrice: "5", notes: "Signed" }],
+  ])("is %j after also entering %j", (expected, texts) => {
     const previous = enterTexts(createBlankForm(), {
       series: "Batman",
       issueNumber: "404",
       ...texts,
     });
     const next = createNextValues(parseValidForm(previous), "en");
-    expect(findNextFocus(previous, next)).toBe(expected);
+    expect(listRepeatedInputs(previous, next)).toEqual(expected);
+  });
+});
+
+describe("findNextInput with the title and value repeated", () => {
+  test.each([
+    ["title", "currentValue"],
+    ["currentValue", "quantity"],
+    ["set", "cardNumber"],
+  ])("moves from %s to %s", (current, expected) => {
+    expect(
+      findNextInput(createBlankForm("card"), current, [
+        "title",
+        "currentValue",
+      ]),
+    ).toBe(expected);
   });
 });

@@ -1,4 +1,5 @@
 import { readCode, sharedBy } from "@rafta/core/codes";
+import type { ItemFields, ItemType } from "@rafta/core/item";
 import type { LookupResult } from "@rafta/core/lookup";
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { useArchive } from "@/hooks/useArchive";
@@ -7,11 +8,20 @@ import { useLookup } from "@/hooks/useLookup";
 import { inferFromShelf } from "@/lib/inference";
 import { showSnack } from "@/ui";
 import { appendPhoto, removePhoto } from "../_lib/photoUpdates";
-import { applyLookupResult, clearLookupResult } from "../_lib/prefill";
+import {
+  applyLookupResult,
+  clearLookupResult,
+  prefillFields,
+} from "../_lib/prefill";
 import { useFormValue, useItemForm } from "./useItemForm";
 import { useLocale } from "./useLocale";
 
 export type FormLookup = ReturnType<typeof useFormLookup>;
+
+/** Whether `code` identifies a comic's series but not its issue. */
+function isSeriesCode(code: string | null, type: ItemType): boolean {
+  return code !== null && type === "comic" && sharedBy(code, type) === "series";
+}
 
 /** Looks up `initialCode`, and later each code passed to `lookUpCode`, and prefills the form. */
 export function useFormLookup(initialCode: string | null) {
@@ -24,11 +34,24 @@ export function useFormLookup(initialCode: string | null) {
   const { status, result } = useLookup(code, type);
   const coverIdRef = useRef<string>(undefined);
 
+  function isIssueMissing(): boolean {
+    const values = form.getValues();
+    return isSeriesCode(code, values.type) && values.issueNumber === "";
+  }
+
   const applyResult = useEffectEvent(
-    (matchedCode: string, match: LookupResult) =>
+    (matchedCode: string, match: LookupResult) => {
       updateValues((values) =>
         applyLookupResult(values, matchedCode, match, language),
-      ),
+      );
+      // Moving the focus would interrupt a user who has started typing.
+      const hasTyped = form
+        .getValues("enteredFields")
+        .some((name) => name !== "code");
+      if (!isIssueMissing() || hasTyped) return;
+      // If the match changed the type, the input mounts in the next render.
+      requestAnimationFrame(() => form.setFocus("issueNumber"));
+    },
   );
   const addCover = useEffectEvent(
     async (coverUrl: string, signal: AbortSignal) => {
@@ -52,22 +75,6 @@ export function useFormLookup(initialCode: string | null) {
     return () => controller.abort();
   }, [code, result]);
 
-  const isSeriesCode =
-    code !== null &&
-    status !== "loading" &&
-    type === "comic" &&
-    sharedBy(code, type) === "series";
-  const focusIssue = useEffectEvent(() => {
-    const values = form.getValues();
-    // Moving the focus would interrupt a user who has started typing.
-    const isUntouched = values.enteredFields.every((name) => name === "code");
-    if (isUntouched && values.type === "comic" && values.issueNumber === "")
-      form.setFocus("issueNumber");
-  });
-  useEffect(() => {
-    if (isSeriesCode) focusIssue();
-  }, [isSeriesCode]);
-
   const hasNoMatch = status === "notFound" || status === "unreachable";
   const inference = useMemo(
     () =>
@@ -84,5 +91,17 @@ export function useFormLookup(initialCode: string | null) {
     setCode(nextCode);
   }
 
-  return { status, inference, isSeriesCode, lookUpCode };
+  function acceptSuggestion(fields: Partial<ItemFields>) {
+    updateValues((values) => prefillFields(values, fields, language));
+    if (isIssueMissing()) form.setFocus("issueNumber");
+    else if (form.getValues("title") === "") form.setFocus("title");
+  }
+
+  return {
+    status,
+    inference,
+    isSeriesCode: isSeriesCode(code, type),
+    lookUpCode,
+    acceptSuggestion,
+  };
 }

@@ -6,7 +6,11 @@ import {
   type Resolver,
   type UseFormReturn,
 } from "react-hook-form";
-import { listVisibleInputs, type InputName } from "../_lib/formLayout";
+import {
+  findNextInput,
+  listVisibleInputs,
+  type InputName,
+} from "../_lib/formLayout";
 import type { FormValues } from "../_lib/formValues";
 import { getChanges } from "../_lib/getChanges";
 import { parseFormValues } from "../_lib/parseFormValues";
@@ -41,7 +45,7 @@ function createResolver(
 /** Creates the value of `ItemFormContext`. */
 export function useItemFormApi(
   defaultValues: FormValues,
-  initialFocus: InputName | undefined,
+  focusOrder: InputName[] | undefined,
 ): ItemFormApi {
   const form = useForm({
     defaultValues,
@@ -52,7 +56,7 @@ export function useItemFormApi(
   return useMemo(
     () => ({
       form,
-      initialFocus,
+      initialFocus: focusOrder?.[0],
       updateValues(update) {
         const values = form.getValues();
         form.setValues(getChanges(values, update(values)));
@@ -62,12 +66,11 @@ export function useItemFormApi(
         if (invalidInputs.length > 0) void form.trigger(invalidInputs);
       },
       focusNextInput(current) {
-        const inputs = listVisibleInputs(form.getValues());
-        const next = inputs[inputs.indexOf(current) + 1];
+        const next = findNextInput(form.getValues(), current, focusOrder);
         if (next) form.setFocus(next);
       },
     }),
-    [form, initialFocus],
+    [form, focusOrder],
   );
 }
 

@@ -16,6 +16,8 @@ import { useItemForm } from "./useItemForm";
 type PickerResult = Awaited<ReturnType<typeof getPendingResultAsync>>;
 
 export interface PhotoPicker {
+  /** True from opening a picker until its photos are in the form. */
+  isActive: boolean;
   /** How many picked photos are still being resized and stored. */
   pendingCount: number;
   addFromCamera(): void;
@@ -41,14 +43,29 @@ async function launchCamera(): Promise<PickerResult> {
   return null;
 }
 
+function launchGallery(selectionLimit: number): Promise<PickerResult> {
+  return launchImageLibraryAsync({
+    mediaTypes: "images",
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit,
+  });
+}
+
 function getPickedUris(result: PickerResult): string[] {
   if (result && "code" in result) throw new Error(result.message);
   return result?.assets?.map(({ uri }) => uri) ?? [];
 }
 
-export function usePhotoPicker(): PhotoPicker {
+/** `isRestored` says that the form was reopened from a draft. */
+export function usePhotoPicker({
+  isRestored,
+}: {
+  isRestored: boolean;
+}): PhotoPicker {
   const { photos } = useDevice();
   const { form, updateValues } = useItemForm();
+  const [isActive, setIsActive] = useState(isRestored);
   const [pendingCount, setPendingCount] = useState(0);
   const countFreeSlots = () =>
     ITEM_LIMITS.photos - form.getValues("photoIds").length;
@@ -77,26 +94,30 @@ export function usePhotoPicker(): PhotoPicker {
   }
 
   function addPickedPhotos(result: Promise<PickerResult>) {
-    result.then(getPickedUris).then(addPhotos, showPhotoFailure);
+    void result
+      .then(getPickedUris)
+      .then(addPhotos, showPhotoFailure)
+      .finally(() => setIsActive(false));
   }
 
   // Android may destroy the activity while the picker is open; the result then waits here.
   const recoverPendingPhotos = useEffectEvent(() =>
     addPickedPhotos(getPendingResultAsync()),
   );
-  useEffect(() => recoverPendingPhotos(), []);
+  useEffect(() => {
+    if (isRestored) recoverPendingPhotos();
+  }, [isRestored]);
 
   return {
+    isActive,
     pendingCount,
-    addFromCamera: () => addPickedPhotos(launchCamera()),
-    addFromGallery: () =>
-      addPickedPhotos(
-        launchImageLibraryAsync({
-          mediaTypes: "images",
-          allowsMultipleSelection: true,
-          orderedSelection: true,
-          selectionLimit: countFreeSlots(),
-        }),
-      ),
+    addFromCamera() {
+      setIsActive(true);
+      addPickedPhotos(launchCamera());
+    },
+    addFromGallery() {
+      setIsActive(true);
+      addPickedPhotos(launchGallery(countFreeSlots()));
+    },
   };
 }

@@ -1,7 +1,9 @@
+import { numberOf } from "@rafta/core/item";
 import { randomUUID } from "expo-crypto";
 import { router, useLocalSearchParams } from "expo-router";
 import { useMemo, useRef, useState } from "react";
 import type { TextInput } from "react-native";
+import { v5 as createUuidV5 } from "uuid";
 import { useArchive } from "@/hooks/useArchive";
 import { useDefaultCurrency, useKept } from "@/hooks/useKept";
 import { write } from "@/hooks/write";
@@ -32,6 +34,7 @@ export function useRunForm() {
   const draftHandle = useDraft(runDraftsSlot, "/item/run");
   const { isSubmitting, runLocked } = useSubmitLock();
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [idNamespace] = useState(randomUUID);
   const inputsRef = useRef<Partial<Record<RunInputName, TextInput | null>>>({});
 
   function createInitialValues(): RunValues {
@@ -80,7 +83,11 @@ export function useRunForm() {
   }
 
   async function saveRun() {
-    const items = plan.items.map((fields) => ({ ...fields, id: randomUUID() }));
+    // Ids are stable, so a retry after a partly failed write adds nothing twice.
+    const items = plan.items.map((fields) => ({
+      ...fields,
+      id: createUuidV5(numberOf(fields) ?? "", idNamespace),
+    }));
     const isSaved = await write(
       (progress) => archive.saveRecords({ items }, progress),
       locale.t("item.run.added", { count: items.length }),

@@ -1,6 +1,6 @@
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { enterText } from "../_lib/formUpdates";
-import type { TextFieldName } from "../_lib/formValues";
+import type { FormValues, TextFieldName } from "../_lib/formValues";
 import { useItemForm } from "./useItemForm";
 import { useLocale } from "./useLocale";
 
@@ -12,6 +12,10 @@ export function useTextInputProps(name: TextFieldName) {
     field: { ref, value },
     fieldState,
   } = useController({ control: form.control, name });
+  const isEntered = useWatch({
+    control: form.control,
+    compute: (values: FormValues) => values.enteredFields.includes(name),
+  });
   return {
     ref,
     value,
@@ -19,6 +23,8 @@ export function useTextInputProps(name: TextFieldName) {
     error: fieldState.error?.message,
     // `ItemForm` focuses a non-empty input, since iOS ignores selectTextOnFocus for autoFocus.
     autoFocus: initialFocus === name && value === "",
+    // Typing replaces a prefilled value.
+    selectTextOnFocus: value !== "" && !isEntered,
     autoComplete: "off",
     enterKeyHint: "next",
     submitBehavior: "submit",

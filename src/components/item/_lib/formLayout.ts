@@ -39,3 +39,17 @@ export function listVisibleInputs(values: FormValues): InputName[] {
     "code",
   ];
 }
+
+/** The visible input after `current` in `focusOrder` if there is one, else the input below `current`. */
+export function findNextInput(
+  values: FormValues,
+  current: InputName,
+  focusOrder: readonly InputName[] = [],
+): InputName | undefined {
+  const inputs = listVisibleInputs(values);
+  const inputsBelow = inputs.slice(inputs.indexOf(current) + 1);
+  if (!focusOrder.includes(current)) return inputsBelow[0];
+  return (
+    inputsBelow.find((name) => focusOrder.includes(name)) ?? inputsBelow[0]
+  );
+}

@@ -37,17 +37,18 @@ export function createNextValues(
   return values;
 }
 
-/** The first input that was filled in by hand in `previous` and needs filling in again in `next`. */
-export function findNextFocus(
+/** The inputs that were filled in by hand in `previous` and need filling in again in `next`. */
+export function listRepeatedInputs(
   previous: FormValues,
   next: FormValues,
-): InputName | undefined {
-  if (next.title === "" || !isTitleDerived(previous)) return "title";
-  return listVisibleInputs(next).find(
-    (name) =>
-      name !== "tags" &&
+): InputName[] {
+  return listVisibleInputs(next).filter((name) => {
+    if (name === "tags") return false;
+    if (name === "title") return next.title === "" || !isTitleDerived(previous);
+    return (
       previous.enteredFields.includes(name) &&
       previous[name] !== "" &&
-      next[name] === "",
-  );
+      next[name] === ""
+    );
+  });
 }

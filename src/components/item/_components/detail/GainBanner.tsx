@@ -27,14 +27,16 @@ export function GainBanner({
       <Text variant="small" style={[styles.label, { color: ink }]}>
         {t(`item.detail.${gain.direction}`)}
       </Text>
-      <Text tabular variant="label" style={{ color: ink }}>
-        {sign + formatMoney(gain.amount, currency, language)}
-      </Text>
-      {gain.ratio !== null && (
-        <Text tabular variant="small" style={{ color: ink }}>
-          {t("item.detail.ratio", { ratio: gain.ratio })}
+      <Row wrap>
+        <Text tabular variant="label" style={{ color: ink }}>
+          {sign + formatMoney(gain.amount, currency, language)}
         </Text>
-      )}
+        {gain.ratio !== null && (
+          <Text tabular variant="small" style={{ color: ink }}>
+            {t("item.detail.ratio", { ratio: gain.ratio })}
+          </Text>
+        )}
+      </Row>
     </Row>
   );
 }

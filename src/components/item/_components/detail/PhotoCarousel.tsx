@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import {
   Carousel,

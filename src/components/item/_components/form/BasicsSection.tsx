@@ -1,27 +1,22 @@
 import { ITEM_TYPES, TYPE_LAYOUTS } from "@rafta/core/item";
-import { useWatch } from "react-hook-form";
 import { Section, TextField } from "@/ui";
 import type { FormLookup } from "../../_hooks/useFormLookup";
 import { useFormValue, useItemForm } from "../../_hooks/useItemForm";
 import { useLocale } from "../../_hooks/useLocale";
 import { useTextInputProps } from "../../_hooks/useTextInputProps";
 import { selectType } from "../../_lib/formUpdates";
-import { isTitleDerived } from "../../_lib/formValues";
 import { TypePicker } from "../inputs/TypePicker";
 import { TypeFieldInput } from "./TypeFieldInput";
 
 function TitleInput() {
   const { t } = useLocale();
-  const { control } = useItemForm().form;
   const [type] = useFormValue("type");
-  const isDerived = useWatch({ control, compute: isTitleDerived });
   return (
     <TextField
       {...useTextInputProps("title")}
       placeholder={t(`item.form.titlePlaceholder.${type}`)}
       autoCapitalize="words"
       autoCorrect={false}
-      selectTextOnFocus={isDerived}
     />
   );
 }

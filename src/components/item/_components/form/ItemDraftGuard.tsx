@@ -9,10 +9,12 @@ import { DraftGuard } from "../DraftGuard";
 interface Props {
   draft: ItemDraft;
   handle: DraftHandle<ItemDraft>;
+  /** Stores even an unchanged form, since Android may kill the app while the camera is open. */
+  isAddingPhotos: boolean;
 }
 
 /** The only component that subscribes to every value of the form. */
-export function ItemDraftGuard({ draft, handle }: Props) {
+export function ItemDraftGuard({ draft, handle, isAddingPhotos }: Props) {
   const { control } = useItemForm().form;
   const values = useWatch({
     control,
@@ -22,7 +24,7 @@ export function ItemDraftGuard({ draft, handle }: Props) {
     const hasChanges =
       listUnsavedFields(draft.initialValues, values).length > 0 ||
       (draft.original !== null && draft.original.type !== values.type);
-    return hasChanges ? { ...draft, values } : null;
-  }, [draft, values]);
+    return hasChanges || isAddingPhotos ? { ...draft, values } : null;
+  }, [draft, isAddingPhotos, values]);
   return <DraftGuard handle={handle} draft={currentDraft} />;
 }

@@ -4,16 +4,17 @@ import type { InputName } from "../../_lib/formLayout";
 import { ItemFormScreen, type ItemFormScreenProps } from "./ItemFormScreen";
 
 interface Props extends ItemFormScreenProps {
-  initialFocus?: InputName;
+  /** The first of these inputs is focused on mount, and Next skips from each to the following one. */
+  focusOrder?: InputName[];
 }
 
 /** Owns the state of the form for one item. Remount it to start another item. */
-export function ItemForm({ initialFocus, ...props }: Props) {
-  const api = useItemFormApi(props.draft.values, initialFocus);
-  const { setFocus } = api.form;
+export function ItemForm({ focusOrder, ...props }: Props) {
+  const api = useItemFormApi(props.draft.values, focusOrder);
+  const { form, initialFocus } = api;
   useEffect(() => {
-    if (initialFocus) setFocus(initialFocus);
-  }, [initialFocus, setFocus]);
+    if (initialFocus) form.setFocus(initialFocus);
+  }, [form, initialFocus]);
   return (
     <ItemFormContext value={api}>
       <ItemFormScreen {...props} />

@@ -38,7 +38,9 @@ export function ItemFormScreen({
   const { t } = useTranslation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const lookup = useFormLookup(lookupCode ?? null);
-  const photoPicker = usePhotoPicker();
+  const photoPicker = usePhotoPicker({
+    isRestored: draft === draftHandle.restored,
+  });
   const { isSubmitting, submitForm } = useFormSubmit(draft, scrollRef);
   const isNew = draft.original === null;
   const isBusy = isSubmitting || photoPicker.pendingCount > 0;
@@ -100,10 +102,17 @@ export function ItemFormScreen({
         </Row>
       }
     >
-      <ItemDraftGuard draft={draft} handle={draftHandle} />
+      <ItemDraftGuard
+        draft={draft}
+        handle={draftHandle}
+        isAddingPhotos={photoPicker.isActive}
+      />
       <LookupStatus status={lookup.status} />
       {lookup.inference?.card && (
-        <SuggestionCard fields={lookup.inference.card} />
+        <SuggestionCard
+          fields={lookup.inference.card}
+          onAccept={lookup.acceptSuggestion}
+        />
       )}
       <PhotoSection picker={photoPicker} />
       <BasicsSection lookup={lookup} />

@@ -27,7 +27,6 @@ function QuantityInput() {
   return (
     <TextField
       {...inputProps}
-      selectTextOnFocus
       inputMode="numeric"
       hint={
         Number(inputProps.value) > 1 ? t("item.form.pricePerCopy") : undefined

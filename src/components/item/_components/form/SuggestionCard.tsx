@@ -8,10 +8,15 @@ import { TEXT_FIELDS, type FormValues } from "../../_lib/formValues";
 import { getChanges } from "../../_lib/getChanges";
 import { prefillFields } from "../../_lib/prefill";
 
+interface Props {
+  fields: Partial<ItemFields>;
+  onAccept(fields: Partial<ItemFields>): void;
+}
+
 /** Offers the inferred `fields`. Lists only what would change, and hides when nothing would. */
-export function SuggestionCard({ fields }: { fields: Partial<ItemFields> }) {
+export function SuggestionCard({ fields, onAccept }: Props) {
   const { t, language } = useLocale();
-  const { form, updateValues } = useItemForm();
+  const { form } = useItemForm();
   const values = useWatch({
     control: form.control,
     compute: (current: FormValues) => ({ ...current }),
@@ -41,9 +46,7 @@ export function SuggestionCard({ fields }: { fields: Partial<ItemFields> }) {
       </Column>
       <Button
         label={t("item.lookup.useSuggestion")}
-        onPress={() =>
-          updateValues((current) => prefillFields(current, fields, language))
-        }
+        onPress={() => onAccept(fields)}
       />
     </Card>
   );

@@ -55,7 +55,6 @@ export function TypeFieldInput({ name, type, lookup }: Props) {
         <TextField
           {...inputProps}
           {...KEYBOARDS[name]}
-          selectTextOnFocus
           autoCorrect={false}
           hint={needsIssue ? t("item.lookup.seriesCode") : undefined}
         />

@@ -2,7 +2,7 @@ import type { ItemType } from "@rafta/core/item";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TYPE_ICONS } from "@/components/shelf";
-import { radius, size, space, themedStyles } from "@/theme";
+import { radius, space, themedStyles } from "@/theme";
 import { Icon, Text, Touchable } from "@/ui";
 
 interface Props {
@@ -59,7 +59,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.sunken,
   },
   segment: {
-    minWidth: size.touch,
+    minWidth: 50,
     flexGrow: 1,
     flexShrink: 1,
     alignItems: "center",
