@@ -1,36 +1,17 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type ScrollViewProps } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { SourceCredit, useTagValidator } from "@/components/item";
+import { useTagValidator } from "@/components/item";
 import { useKept } from "@/hooks/useKept";
-import { space } from "@/theme";
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  PagedList,
-  Screen,
-  Spinner,
-  Text,
-} from "@/ui";
+import { Button, EmptyState, IconButton, Screen, Spinner, Text } from "@/ui";
 import { BatchFieldsSheet } from "./_components/BatchFieldsSheet";
-import { DuplicateChoice } from "./_components/DuplicateChoice";
 import { EditRowSheet } from "./_components/EditRowSheet";
 import { ReviewHeader } from "./_components/ReviewHeader";
-import { TrayRowCard } from "./_components/TrayRowCard";
+import { ReviewList } from "./_components/ReviewList";
 import { useBatchPlan } from "./_hooks/useBatchPlan";
 import { useSaveBatch } from "./_hooks/useSaveBatch";
 import { useTrayActions } from "./_hooks/useTrayActions";
 import { batchInputSlot } from "./_lib/tray";
-
-/** Keeps a focused Issue field clear of the footer, which sits on the keyboard. */
-const KEYBOARD_OFFSET = 128;
-
-function ListScrollView(props: ScrollViewProps) {
-  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
-}
 
 export function ReviewScreen() {
   const { t } = useTranslation();
@@ -65,9 +46,6 @@ export function ReviewScreen() {
   }
 
   const untitledCount = plan.rows.length - readyCount;
-  const sources = new Set(
-    plan.rows.flatMap(({ row }) => row.match?.source ?? []),
-  );
   const openBatchSheet = () => setIsBatchSheetOpen(true);
   return (
     <Screen
@@ -97,31 +75,16 @@ export function ReviewScreen() {
         </>
       }
     >
-      <PagedList
+      <ReviewList
         rows={plan.rows}
-        keyExtractor={({ row }) => row.id}
-        renderScrollComponent={ListScrollView}
-        ListHeaderComponent={
+        onEditRow={setEditedRowId}
+        header={
           <ReviewHeader
             price={price}
             currency={currency}
             onEditBatchFields={openBatchSheet}
           />
         }
-        ListFooterComponent={
-          <>
-            {[...sources].map((source) => (
-              <SourceCredit key={source} source={source} />
-            ))}
-          </>
-        }
-        renderItem={({ item: plannedRow }) => (
-          <View style={styles.row}>
-            <TrayRowCard plannedRow={plannedRow} onEdit={setEditedRowId}>
-              <DuplicateChoice plannedRow={plannedRow} />
-            </TrayRowCard>
-          </View>
-        )}
       />
       {editedRowId && (
         <EditRowSheet
@@ -139,5 +102,3 @@ export function ReviewScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingBottom: space.sm } });
