@@ -28,12 +28,6 @@ export const LIST_OF = {
 } as const satisfies Record<RecordKind, string>;
 const KINDS = ["item", "photo", "reminder"] as const;
 
-const SCHEMA_OF = {
-  item: itemSchema,
-  photo: photoSchema,
-  reminder: reminderSchema,
-};
-
 /** Records are parsed one by one, so that a bad one does not block the rest. */
 const list = z.array(z.unknown()).default([]);
 const listsSchema = z.object({ items: list, images: list, reminders: list });
@@ -84,9 +78,21 @@ export function toLists(versions: Iterable<Version>): Lists {
   return lists;
 }
 
-const namedSchema = z.object({ id: z.string().max(64) });
+const identifiedSchema = z.object({ id: z.string().max(64) });
 
-export function fromLists(lists: Lists): {
+/** Compiled on first use, which keeps the compilation out of the app's launch. */
+let compiledItemSchema: typeof itemSchema | undefined;
+
+function getRecordSchema(kind: RecordKind, input: unknown) {
+  if (typeof input === "object" && input && "purged" in input)
+    return tombstoneSchema;
+  if (kind === "photo") return photoSchema;
+  if (kind === "reminder") return reminderSchema;
+  compiledItemSchema ??= z.compile(itemSchema);
+  return compiledItemSchema;
+}
+
+export function parseLists(lists: Lists): {
   versions: Version[];
   rejected: Rejection[];
 } {
@@ -94,9 +100,7 @@ export function fromLists(lists: Lists): {
   const rejected: Rejection[] = [];
   for (const kind of KINDS) {
     lists[LIST_OF[kind]].forEach((input, index) => {
-      const purged = typeof input === "object" && input && "purged" in input;
-      const schema = purged ? tombstoneSchema : SCHEMA_OF[kind];
-      const { data, error } = schema.safeParse(input);
+      const { data, error } = getRecordSchema(kind, input).safeParse(input);
       if (!error) {
         versions.push({ kind, record: data } as Version);
         return;
@@ -105,7 +109,7 @@ export function fromLists(lists: Lists): {
       rejected.push({
         kind,
         index,
-        id: namedSchema.safeParse(input).data?.id ?? null,
+        id: identifiedSchema.safeParse(input).data?.id ?? null,
         reason: `${String(issue?.path[0] ?? "record")}: ${issue?.message}`,
       });
     });
@@ -113,15 +117,23 @@ export function fromLists(lists: Lists): {
   return { versions, rejected };
 }
 
-/** The first versions, as many as fit a request or a reply. */
-export function firstPage<V extends Version>(versions: Iterable<V>): V[] {
-  const page: V[] = [];
-  let length = 0;
+/** Lazily splits `versions` into pages that each fit one request or reply. */
+export function* splitIntoPages<V extends Version>(
+  versions: Iterable<V>,
+): Generator<V[], undefined> {
+  let page: V[] = [];
+  let pageLength = 0;
   for (const version of versions) {
     page.push(version);
-    length += JSON.stringify(version.record).length;
-    if (page.length >= SYNC_LIMITS.records) break;
-    if (length >= SYNC_LIMITS.pageLength) break;
+    pageLength += JSON.stringify(version.record).length;
+    if (
+      page.length >= SYNC_LIMITS.records ||
+      pageLength >= SYNC_LIMITS.pageLength
+    ) {
+      yield page;
+      page = [];
+      pageLength = 0;
+    }
   }
-  return page;
+  if (page.length > 0) yield page;
 }

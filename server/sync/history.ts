@@ -60,23 +60,30 @@ export async function knowsToken(history: History, token: string) {
   return (await tx.$count(commits, own)) > 0;
 }
 
-/** The stored versions of these ids, by `keyOf`. */
+/** Returns the stored versions of `ids`, keyed by `keyOf`. */
 export async function loadVersions(
   { tx, accountId }: History,
   ids: readonly string[],
 ): Promise<Map<string, Stored>> {
   if (ids.length === 0) return new Map();
-  const rows = await tx
-    .select({
-      kind: records.kind,
-      body: records.body,
-      purgeAt: records.purgeAt,
-    })
-    .from(records)
-    .where(and(eq(records.accountId, accountId), among(records.id, ids)));
+  // "offset 0" forces one primary key lookup per id. Otherwise the planner, which
+  // underestimates a large account, scans all of its rows for every page.
+  const { rows } = await tx.execute<{
+    kind: RecordKind;
+    body: string;
+    purgeAt: string | null;
+  }>(sql`
+    select kind, body, purge_at as "purgeAt"
+    from unnest(${sql.param(ids)}::uuid[]) as requested(id), lateral (
+      select * from ${records}
+      where id = requested.id and account_id = ${accountId} offset 0) as stored`);
   return new Map(
     rows.map(({ kind, body, purgeAt }) => {
-      const stored = { kind, record: JSON.parse(body), purgeAt } as Stored;
+      const stored = {
+        kind,
+        record: JSON.parse(body),
+        purgeAt: purgeAt === null ? null : new Date(purgeAt),
+      } as Stored;
       return [keyOf(stored), stored];
     }),
   );

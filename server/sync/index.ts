@@ -1,7 +1,7 @@
 import { constants } from "node:zlib";
 import compress from "@fastify/compress";
 import {
-  fromLists,
+  parseLists,
   LIST_OF,
   SYNC_LIMITS,
   syncRequestSchema,
@@ -10,7 +10,7 @@ import {
 import type { Subject } from "../context";
 import { directoryStore } from "../media/store";
 import { knowsToken, withHistory } from "./history";
-import { pull, type Row } from "./pull";
+import { pullChanges, type Row } from "./pull";
 import { purge } from "./purge";
 import { pushVersions } from "./push";
 
@@ -49,7 +49,7 @@ export const syncRoutes: Subject = async (app, context) => {
       schema: { body: syncRequestSchema },
     },
     async ({ accountId, body }, reply) => {
-      const { versions, rejected } = fromLists(body);
+      const { versions, rejected } = parseLists(body);
       const cursor = body.lastSyncAt ?? 0;
       const text = await withHistory(context, accountId, async (history) => {
         const { seq } = history.head;
@@ -65,8 +65,8 @@ export const syncRoutes: Subject = async (app, context) => {
           );
         }
         const acceptedCount = await pushVersions(history, store, versions);
-        const own = { from: seq + 1, to: seq + acceptedCount };
-        const page = await pull(history, cursor, own);
+        const pushedRange = { from: seq + 1, to: seq + acceptedCount };
+        const page = await pullChanges(history, cursor, pushedRange);
         const envelope = {
           lastSyncAt: page.cursor,
           token: history.head.token,

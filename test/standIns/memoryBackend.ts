@@ -3,11 +3,11 @@ import type { Account, Grant } from "@rafta/core/accounts";
 import { HTTP_STATUS_BY_ERROR_CODE } from "@rafta/core/api";
 import { recordIdSchema } from "@rafta/core/records";
 import {
-  firstPage,
-  fromLists,
+  parseLists,
   jpegSize,
   keyOf,
   merge,
+  splitIntoPages,
   SYNC_LIMITS,
   syncRequestSchema,
   toLists,
@@ -75,7 +75,7 @@ function handleSync(store: AccountStore, request: SyncRequest): SyncReply {
     };
   }
 
-  const { versions, rejected } = fromLists(request);
+  const { versions, rejected } = parseLists(request);
   const getStored = (version: Version) => store.versions.get(keyOf(version));
   const { winners, copies } = merge(versions, getStored, serverTime);
   for (const version of [...winners, ...copies]) {
@@ -89,7 +89,7 @@ function handleSync(store: AccountStore, request: SyncRequest): SyncReply {
   const changes = [...store.versions.values()].filter(
     (version) => version.seq > cursor && !pushedKeys.has(keyOf(version)),
   );
-  const page = firstPage(changes);
+  const [page = []] = splitIntoPages(changes);
   const more = page.length < changes.length;
   return {
     ...toLists(page),

@@ -1,10 +1,4 @@
-import {
-  compareVersions,
-  itemIn,
-  keyOf,
-  merge,
-  type Version,
-} from "@rafta/core/sync";
+import { isTombstone, itemIn, merge, type Version } from "@rafta/core/sync";
 import type { RecordStore, StoredRecord } from "@/lib/archive";
 import type { Imported } from "./imported";
 
@@ -36,21 +30,24 @@ export async function applyReply(
     return { kind: "item", record: { ...item, ...stamps }, isDirty: true };
   }
 
+  /** A local change either raises `updatedAt` or purges the record. */
+  function markConfirmed(version: Version): StoredRecord[] {
+    const stored = getStored(version);
+    const isUnchanged =
+      stored?.record.updatedAt === version.record.updatedAt &&
+      isTombstone(stored.record) === isTombstone(version.record);
+    return isUnchanged ? [{ ...stored, isDirty: false }] : [];
+  }
+
+  /** Of two writes to one record, the archive stores the last. */
   function createWrites(winners: readonly Version[]): StoredRecord[] {
-    const writesByKey = new Map<string, StoredRecord>();
-    for (const version of confirmedVersions) {
-      const stored = getStored(version);
-      if (stored && compareVersions(stored.record, version.record) === 0) {
-        writesByKey.set(keyOf(version), { ...stored, isDirty: false });
-      }
-    }
-    for (const winner of winners) {
-      writesByKey.set(
-        keyOf(winner),
-        restoreImportedItem(winner) ?? { ...winner, isDirty: false },
-      );
-    }
-    return [...writesByKey.values()];
+    return [
+      ...confirmedVersions.flatMap(markConfirmed),
+      ...winners.map(
+        (winner) =>
+          restoreImportedItem(winner) ?? { ...winner, isDirty: false },
+      ),
+    ];
   }
 
   // A write of several records is not atomic. Conflict copies are therefore

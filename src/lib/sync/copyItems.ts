@@ -1,19 +1,21 @@
-import type { Item } from "@rafta/core/records";
-import { itemIn, type Version } from "@rafta/core/sync";
-import type { Archive, Progress, StoredRecord } from "@/lib/archive";
+import { STATUSES } from "@rafta/core/item";
+import type { Version } from "@rafta/core/sync";
+import type { Archive, Progress } from "@/lib/archive";
 import type { Device } from "@/lib/device";
 import { importRecords } from "./importRecords";
 
-/** The live items of `source` that are not live in `target`. */
-export function listCopyableItems(source: Archive, target: Archive): Item[] {
-  return [...source.records.listRecords("item")]
-    .flatMap((stored) => itemIn(stored) ?? [])
-    .filter(({ deletedAt }) => deletedAt === null)
-    .filter(({ id }) => target.getItem(id)?.deletedAt !== null);
+function listLiveIds(archive: Archive): string[] {
+  return STATUSES.flatMap((status) => archive.findItems({ status }).getIds());
+}
+
+/** The ids of the items that are live in `source` and not in `target`. */
+export function listCopyableIds(source: Archive, target: Archive): string[] {
+  const targetIds = new Set(listLiveIds(target));
+  return listLiveIds(source).filter((id) => !targetIds.has(id));
 }
 
 /**
- * Imports `items` of `source`, with their reminders, into another account's
+ * Imports the items `itemIds` of `source`, with their reminders, into another account's
  * archive. The upload queue creates their photo records from the shared files.
  */
 export async function copyItems(
@@ -21,16 +23,16 @@ export async function copyItems(
   {
     source,
     target,
-    items,
-  }: { source: Archive; target: Archive; items: Item[] },
+    itemIds,
+  }: { source: Archive; target: Archive; itemIds: string[] },
   reportProgress?: Progress,
 ) {
-  const itemIds = new Set(items.map(({ id }) => id));
+  const copiedIds = new Set(itemIds);
   const reminders = source
     .listReminders()
-    .filter(({ itemId }) => itemId === null || itemIds.has(itemId));
+    .filter(({ itemId }) => itemId === null || copiedIds.has(itemId));
   const versions = [
-    ...items.map((record): Version => ({ kind: "item", record })),
+    ...itemIds.flatMap((id) => source.records.getRecord("item", id) ?? []),
     ...reminders.map((record): Version => ({ kind: "reminder", record })),
   ];
   const { storage } = device.services;

@@ -6,7 +6,7 @@ export {
   type ArchiveOwner,
 } from "./archiveOwners";
 export { getCheckpointSlot } from "./checkpoint";
-export { copyItems, listCopyableItems } from "./copyItems";
+export { copyItems, listCopyableIds } from "./copyItems";
 export { cleanUpDevice, eraseDevice } from "./deviceCleanup";
 export { createSyncEngine, type SyncEngine } from "./engine";
 export { getSyncErrorCode, type SyncErrorCode } from "./errors";

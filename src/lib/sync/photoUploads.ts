@@ -1,5 +1,6 @@
 import { jpegSize } from "@rafta/core/sync";
 import { getErrorCode, type ApiErrorCode } from "@/lib/api/client";
+import { createYielder } from "@/lib/archive/timeSlicing";
 import {
   createBackgroundTask,
   getBackoffMs,
@@ -28,7 +29,9 @@ export function createUploadQueue(context: SyncContext) {
   async function listPendingUploads(): Promise<Upload[]> {
     const { failedUploads } = stateStore.getState();
     const uploadsByPhotoId = new Map<string, Upload>();
+    const yieldIfDue = createYielder();
     for (const item of await archive.listItemsWithPhotos()) {
+      await yieldIfDue();
       for (const photoId of item.photoIds) {
         if (archive.getPhoto(photoId)?.remoteKey) continue;
         if (failedUploads.has(photoId)) continue;

@@ -1,8 +1,9 @@
 import {
-  firstPage,
-  fromLists,
+  parseLists,
   keyOf,
+  splitIntoPages,
   toLists,
+  type Bookmark,
   type SyncReply,
   type Version,
 } from "@rafta/core/sync";
@@ -21,7 +22,9 @@ function* listSendableRecords({ archive, stateStore }: SyncContext) {
   const { rejectedVersions } = stateStore.getState();
   const rejectedKeys = new Set(rejectedVersions.map(getVersionKey));
   for (const stored of archive.records.listDirtyRecords()) {
-    if (!rejectedKeys.has(getVersionKey(stored))) yield stored;
+    const isRejected =
+      rejectedKeys.size > 0 && rejectedKeys.has(getVersionKey(stored));
+    if (!isRejected) yield stored;
   }
 }
 
@@ -31,19 +34,16 @@ export function hasSendableRecords(context: SyncContext): boolean {
 
 function markAllDirty(records: RecordStore) {
   return records.putRecords(() =>
-    [
-      ...records.listRecords("item"),
-      ...records.listRecords("photo"),
-      ...records.listRecords("reminder"),
-    ]
-      .filter(({ isDirty }) => !isDirty)
-      .map((stored) => ({ ...stored, isDirty: true })),
+    Array.from(records.listCleanRecords(), (stored) => ({
+      ...stored,
+      isDirty: true,
+    })),
   );
 }
 
 /** Throws rather than skip a record, since the cursor would never return to it. */
 function parseReceivedVersions(reply: SyncReply): Version[] {
-  const { versions, rejected } = fromLists(reply);
+  const { versions, rejected } = parseLists(reply);
   if (rejected.length > 0) throw new SyncError("appOutdated", rejected);
   return versions;
 }
@@ -58,25 +58,30 @@ function updateRejectedVersions(context: SyncContext, versions: Version[]) {
   }));
 }
 
-/** Makes one request and stores its reply. Returns whether the server has more changes. */
-async function syncPage(context: SyncContext): Promise<boolean> {
-  const { device, archive, syncApi, stateStore, now } = context;
-  const { lastSyncAt, token } = getCheckpoint(context);
-  // Without a cursor, no record is known to be on the server.
-  if (lastSyncAt === null) await markAllDirty(archive.records);
+async function sendPage(
+  { device, archive, syncApi, now }: SyncContext,
+  { lastSyncAt, token }: Bookmark,
+  page: Version[] = [],
+) {
   const importedIds = await importedInto(device.services.storage, archive);
   const clearImportedIds = importedIds.checkpoint();
-  const page = firstPage(listSendableRecords(context));
-
   const request = { lastSyncAt, token, ...toLists(page) };
   const reply = await syncApi.exchangePage(request);
-  await archive.records.setClockOffset(reply.serverTime - now());
+  const clockOffsetMs = reply.serverTime - now();
+  return { page, reply, clockOffsetMs, importedIds, clearImportedIds };
+}
+
+type Exchange = Awaited<ReturnType<typeof sendPage>>;
+
+async function storeExchange(context: SyncContext, exchange: Exchange) {
+  const { archive, stateStore } = context;
+  const { page, reply } = exchange;
+  await archive.records.setClockOffset(exchange.clockOffsetMs);
   if (reply.restored) {
     await updateCheckpoint(context, { lastSyncAt: null, token: null });
-    return true;
+    return;
   }
 
-  const receivedVersions = parseReceivedVersions(reply);
   const isRejected = ({ kind, record }: Version) =>
     reply.rejected.some(
       (entry) => entry.kind === kind && entry.id === record.id,
@@ -84,19 +89,44 @@ async function syncPage(context: SyncContext): Promise<boolean> {
   // The token is stored before the records, so that a server restore which drops
   // them is always detected. The cursor is stored after them, so that none is skipped.
   await updateCheckpoint(context, { token: reply.token });
-  await applyReply(archive.records, importedIds, {
+  const receivedVersions = parseReceivedVersions(reply);
+  await applyReply(archive.records, exchange.importedIds, {
     confirmedVersions: page.filter((version) => !isRejected(version)),
     receivedVersions,
     serverTime: reply.serverTime,
   });
   await updateCheckpoint(context, { lastSyncAt: reply.lastSyncAt });
-  if (!reply.more) await clearImportedIds();
+  if (!reply.more) await exchange.clearImportedIds();
 
   updateRejectedVersions(context, page.filter(isRejected));
   stateStore.setState(({ receivedCount }) => ({
     receivedCount: receivedCount + receivedVersions.length,
   }));
-  return reply.more;
+}
+
+/**
+ * Sends each dirty record once and pulls every change. Each request is in flight
+ * while the previous reply is stored. Returns false if a server restore ended the pass.
+ */
+async function runSyncPass(context: SyncContext): Promise<boolean> {
+  const checkpoint = getCheckpoint(context);
+  // Without a cursor, no record is known to be on the server.
+  if (checkpoint.lastSyncAt === null)
+    await markAllDirty(context.archive.records);
+  const pages = splitIntoPages(listSendableRecords(context));
+
+  let exchange = await sendPage(context, checkpoint, pages.next().value);
+  let nextPage = pages.next().value;
+  while (!exchange.reply.restored && (exchange.reply.more || nextPage)) {
+    const nextExchange = sendPage(context, exchange.reply, nextPage);
+    // Prevents an unhandled rejection if the request fails before it is awaited.
+    nextExchange.catch(() => undefined);
+    await storeExchange(context, exchange);
+    nextPage = pages.next().value;
+    exchange = await nextExchange;
+  }
+  await storeExchange(context, exchange);
+  return !exchange.reply.restored;
 }
 
 /** Pushes and pulls pages until neither side has changes. Safe to interrupt at any point. */
@@ -108,9 +138,9 @@ export async function syncRecords(context: SyncContext): Promise<void> {
     const lastSyncAt = checkpoint.lastSyncAt === null ? null : 0;
     await updateCheckpoint(context, { lastSyncAt, unreadableEntryCount });
   }
-  let hasServerChanges = true;
-  while (hasServerChanges || hasSendableRecords(context)) {
-    hasServerChanges = await syncPage(context);
+  let isPullComplete = false;
+  while (!isPullComplete || hasSendableRecords(context)) {
+    isPullComplete = await runSyncPass(context);
   }
   await updateCheckpoint(context, { completedAt: context.now() });
 }
