@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
+import { useSyncDescription } from "@/components/sync";
 import { useAccount } from "@/hooks/useAccount";
 import { Menu, MenuTile, Screen } from "@/ui";
 import { DefaultCurrencyTile } from "./_components/DefaultCurrencyTile";
@@ -14,18 +15,28 @@ function LinkTile({ href, ...tileProps }: LinkTileProps) {
   return <MenuTile {...tileProps} onPress={() => router.navigate(href)} />;
 }
 
+function AccountTile() {
+  const { t } = useTranslation();
+  const { account } = useAccount();
+  const syncDetail = useSyncDescription()?.details[0];
+  const accountDetail = account?.email ?? t("settings.accountHint");
+  return (
+    <LinkTile
+      href="/account"
+      icon="person-outline"
+      label={t("account.title")}
+      detail={syncDetail ? `${accountDetail}\n${syncDetail}` : accountDetail}
+    />
+  );
+}
+
 export function MoreScreen() {
   const { t } = useTranslation();
   const { account } = useAccount();
   return (
     <Screen tab title={t("common.tabs.more")}>
       <Menu>
-        <LinkTile
-          href="/account"
-          icon="person-outline"
-          label={t("account.title")}
-          detail={account?.email ?? t("settings.accountHint")}
-        />
+        <AccountTile />
         <LinkTile href="/pro" icon="diamond-outline" label={t("pro.title")} />
       </Menu>
       <Menu title={t("common.tabs.collection")}>

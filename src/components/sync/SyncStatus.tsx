@@ -20,7 +20,7 @@ export function SyncStatus() {
   return (
     <>
       <Section title={t("sync.title")}>
-        <SyncSummary state={sync} />
+        <SyncSummary />
         {errorCode && (
           <Notice tint="warning" message={t(getErrorMessageKey(errorCode))} />
         )}

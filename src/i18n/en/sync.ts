@@ -3,7 +3,7 @@ export const sync = {
   syncNow: "Sync now",
   status: {
     syncing: "Syncing…",
-    incomplete: "Waiting to sync",
+    incomplete: "Not up to date",
     complete: "Everything is backed up",
   },
   changesWaiting: "{count, plural, one {# change} other {# changes}} waiting",
@@ -38,7 +38,7 @@ export const sync = {
   otherArchive: {
     title: "Also on this phone",
     message:
-      "{count, plural, one {# item of {email} is} other {# items of {email} are}} kept separate from this account.",
+      "{count, plural, one {# item from {email} is} other {# items from {email} are}} kept separate from this account.",
     copied: "{count, plural, one {# item} other {# items}} copied",
   },
   signOut: {

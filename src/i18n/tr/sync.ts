@@ -5,7 +5,7 @@ export const sync: typeof english = {
   syncNow: "Şimdi eşitle",
   status: {
     syncing: "Eşitleniyor…",
-    incomplete: "Eşitleme bekliyor",
+    incomplete: "Güncel değil",
     complete: "Her şey yedeklendi",
   },
   changesWaiting: "{count, number} değişiklik bekliyor",

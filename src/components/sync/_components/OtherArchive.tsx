@@ -4,10 +4,10 @@ import { useArchive, useArchiveRead } from "@/hooks/useArchive";
 import { useDevice } from "@/hooks/useDevice";
 import { write } from "@/hooks/write";
 import type { Archive } from "@/lib/archive";
-import { copyItems, listCopyableItems, type ArchiveOwner } from "@/lib/sync";
+import { copyItems, listCopyableIds, type ArchiveOwner } from "@/lib/sync";
 import { Button, Section, Text } from "@/ui";
 
-/** Keeps another account's items reachable, even if that account no longer exists. */
+/** Keeps another account's itemIds reachable, even if that account no longer exists. */
 export function OtherArchive({ owner }: { owner: ArchiveOwner }) {
   const { t } = useTranslation();
   const device = useDevice();
@@ -18,18 +18,18 @@ export function OtherArchive({ owner }: { owner: ArchiveOwner }) {
       .openArchive(owner.archiveName)
       .then(setSource, () => setSource(null));
   }, [device, owner.archiveName]);
-  const items = useArchiveRead(
+  const itemIds = useArchiveRead(
     useCallback(
       (archive: Archive) =>
-        (source ? listCopyableItems(source, archive) : []).filter(
-          ({ id }) => !archive.records.getRecord("item", id),
+        (source ? listCopyableIds(source, archive) : []).filter(
+          (id) => !archive.records.getRecord("item", id),
         ),
       [source],
     ),
   );
-  if (!source || items.length === 0) return null;
+  if (!source || itemIds.length === 0) return null;
 
-  const count = items.length;
+  const count = itemIds.length;
   return (
     <Section title={t("sync.otherArchive.title")}>
       <Text variant="small" color="muted">
@@ -41,7 +41,7 @@ export function OtherArchive({ owner }: { owner: ArchiveOwner }) {
         onPress={() =>
           void write(
             (reportProgress) =>
-              copyItems(device, { source, target, items }, reportProgress),
+              copyItems(device, { source, target, itemIds }, reportProgress),
             t("sync.otherArchive.copied", { count }),
           )
         }

@@ -10,7 +10,7 @@ import { openArchiveSlot } from "@/lib/settings";
 import {
   copyItems,
   findArchiveOwner,
-  listCopyableItems,
+  listCopyableIds,
   openAccountArchive,
 } from "@/lib/sync";
 import { ask } from "@/ui";
@@ -21,10 +21,10 @@ async function switchArchive(device: Device, account: Account) {
   const target = await openAccountArchive(device, account);
   if (target === source) return true;
 
-  const items = listCopyableItems(source, target);
-  if (items.length > 0) {
+  const itemIds = listCopyableIds(source, target);
+  if (itemIds.length > 0) {
     const answer = await ask({
-      title: i18n.t("sync.switch.title", { count: items.length }),
+      title: i18n.t("sync.switch.title", { count: itemIds.length }),
       message: i18n.t("sync.switch.message", {
         sourceEmail: findArchiveOwner(device, source)?.email,
         targetEmail: account.email,
@@ -38,7 +38,7 @@ async function switchArchive(device: Device, account: Account) {
     if (answer === null) return false;
     if (answer === "copy") {
       const isCopied = await write((reportProgress) =>
-        copyItems(device, { source, target, items }, reportProgress),
+        copyItems(device, { source, target, itemIds }, reportProgress),
       );
       if (!isCopied) return false;
     }

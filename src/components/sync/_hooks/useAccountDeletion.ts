@@ -1,5 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { entitlementSlot } from "@/components/pro";
 import { useArchive } from "@/hooks/useArchive";
 import { useDevice } from "@/hooks/useDevice";
 import {
@@ -17,7 +18,12 @@ import { showSnack } from "@/ui";
 import { stopActiveEngine, useActiveSync } from "../_lib/activeSync";
 import { getErrorMessageKey } from "../_lib/errorMessages";
 
-const RETAINED_SLOTS = [deviceIdSlot, languageSlot, defaultCurrencySlot];
+const RETAINED_SLOTS = [
+  deviceIdSlot,
+  languageSlot,
+  defaultCurrencySlot,
+  entitlementSlot,
+];
 
 /** The device's steps before and after the server deletes the account. */
 export function useAccountDeletion() {
