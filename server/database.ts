@@ -69,17 +69,24 @@ export function withoutQuery(error: unknown): unknown {
 /** SQLSTATE: connection exception, too many connections, not accepting them, shutting down. */
 const OUTAGE_STATES = /^(08|53300|55000|57P)/;
 
-export function isDatabaseOutage(wrapped: unknown): boolean {
-  const error = withoutQuery(wrapped);
+/** Node's socket and DNS errors, such as "connect ECONNREFUSED". */
+const NETWORK_ERROR_MESSAGE = /^(connect|read|write|getaddrinfo) E[A-Z]/;
+
+/** pg's own connection errors have no `code`, only these messages. */
+const DRIVER_ERROR_MESSAGE =
+  /^(Connection terminated|timeout (expired|exceeded)|Client .* not queryable)/;
+
+export function isDatabaseOutage(wrappedError: unknown): boolean {
+  const error = withoutQuery(wrappedError);
   if (error instanceof AggregateError) {
     return error.errors.some(isDatabaseOutage);
   }
   if (error instanceof DatabaseError) {
     return OUTAGE_STATES.test(error.code ?? "");
   }
-  // The driver gives its connection errors no code.
   return (
     error instanceof Error &&
-    /connect|ECONNRESET|EPIPE|getaddrinfo/i.test(error.message)
+    (NETWORK_ERROR_MESSAGE.test(error.message) ||
+      DRIVER_ERROR_MESSAGE.test(error.message))
   );
 }

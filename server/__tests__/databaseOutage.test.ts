@@ -1,7 +1,9 @@
+import { readFile } from "node:fs/promises";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
 import { runOnServer } from "../../dev/server/localDatabase";
 import { createItemRecord, postSync } from "../../test/support/accountData";
 import { startTestServer } from "../../test/support/server";
+import { isDatabaseOutage } from "../database";
 
 let server;
 beforeAll(async () => {
@@ -60,13 +62,22 @@ it("serves the same session and data after an outage", async () => {
 
 it("releases a connection that is lost during a transaction", async () => {
   const { db, pool } = server.database;
-  await expect(db.transaction(terminateConnections)).rejects.toThrow();
+  await expect(db.transaction(terminateConnections)).rejects.toSatisfy(
+    isDatabaseOutage,
+  );
   expect(pool.totalCount).toBe(pool.idleCount);
 });
 
 it("releases a connection that is lost before BEGIN", async () => {
   const { db, pool } = server.database;
   pool.once("acquire", (client) => client.end());
-  await expect(db.transaction(async () => {})).rejects.toThrow();
+  await expect(db.transaction(async () => {})).rejects.toSatisfy(
+    isDatabaseOutage,
+  );
   expect(pool.totalCount).toBe(pool.idleCount);
+});
+
+it("does not mistake a missing file named connect.json for an outage", async () => {
+  const error = await readFile("connect.json").catch((readError) => readError);
+  expect(isDatabaseOutage(error)).toBe(false);
 });
