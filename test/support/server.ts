@@ -20,7 +20,7 @@ interface Options {
   database?: TestDatabase;
 }
 
-export const codeIn = (text = "") => /\b\d{6}\b/.exec(text)?.[0];
+const extractCode = (text = "") => /\b\d{6}\b/.exec(text)?.[0];
 
 /** The real server on a free loopback port, with its own database and media folder. */
 export async function startTestServer(options: Options = {}) {
@@ -53,7 +53,7 @@ export async function startTestServer(options: Options = {}) {
   const post = (path: string, payload: object) =>
     app.inject({ method: "POST", url: path, payload });
   const lastCode = (email: string) =>
-    codeIn(mails.findLast(({ to }) => to === email)?.text);
+    extractCode(mails.findLast(({ to }) => to === email)?.text);
 
   return {
     app,
