@@ -95,10 +95,10 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
     }
 
     it("has the same schema as a new database", async () => {
-    await expectCurrentSchema(server.database);
-  });
+      await expectCurrentSchema(server.database);
+    });
 
-  it("accepts the account's password", async () => {
+    it("accepts the account's password", async () => {
       expect((await signIn()).account).toEqual(account);
     });
 
