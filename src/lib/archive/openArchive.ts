@@ -22,12 +22,18 @@ import type {
 } from "./types";
 import { createClock } from "./writes/clock";
 import { commitRecords } from "./writes/commit";
-import { createEditPlanner } from "./writes/edits";
+import {
+  captureUndoSteps,
+  createEditPlanner,
+  type EditPlanner,
+} from "./writes/edits";
 
 /** Longer than the pause between two pages of a sync. */
 const SNAPSHOT_DEBOUNCE_MS = 2000;
 
-type Plan = () => readonly StoredRecord[] | Promise<StoredRecord[]>;
+type Plan = (
+  edits: EditPlanner,
+) => readonly StoredRecord[] | Promise<StoredRecord[]>;
 
 async function loadState(options: ArchiveOptions, language: Language) {
   const entryStore = new EntryStore(options.storage, options.name);
@@ -35,7 +41,7 @@ async function loadState(options: ArchiveOptions, language: Language) {
   const tables = createTables(entryStore, values);
   const orders = new ItemOrders(tables.item, entryStore, values, language);
   const clock = createClock(options, entryStore, values);
-  // Releases the parsed chunks, which the tables have copied.
+  // Releases the stored text, now that it is parsed.
   values.clear();
   return {
     entryStore,
@@ -43,7 +49,6 @@ async function loadState(options: ArchiveOptions, language: Language) {
     orders,
     clock,
     reads: createItemReads(tables.item, orders),
-    edits: createEditPlanner(tables, clock),
   };
 }
 
@@ -80,12 +85,12 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
   }
 
   function writeOrderSnapshots() {
-    clearTimeout(snapshotTimer);
+    if (snapshotTimer) clearTimeout(snapshotTimer);
     return enqueueTask(() => state.orders.writeDueSnapshots());
   }
 
   function scheduleSnapshots() {
-    clearTimeout(snapshotTimer);
+    if (snapshotTimer) clearTimeout(snapshotTimer);
     if (!state.orders.hasDueSnapshots()) return;
     snapshotTimer = setTimeout(writeOrderSnapshots, SNAPSHOT_DEBOUNCE_MS);
   }
@@ -93,9 +98,10 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
   function enqueueWrite(plan: Plan, progress?: Progress): Promise<Undo> {
     return enqueueTask(async () => {
       const writtenState = state;
-      const { tables, edits } = state;
-      const records = await plan();
-      const planUndo = edits.prepareUndo(records);
+      const { tables, clock } = state;
+      const edits = createEditPlanner(tables, clock, progress);
+      const records = await plan(edits);
+      const undoSteps = captureUndoSteps(tables, records);
       const previousRevisions = sumOverTables((table) => table.revision);
       function onApplied(written: readonly StoredRecord[]) {
         // A change of dirty flags alone leaves the tables' revisions as they are.
@@ -107,8 +113,9 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
       scheduleSnapshots();
       return async (undoProgress) => {
         // An erase replaces the state and leaves nothing to undo.
-        const planIfCurrent = () => (state === writtenState ? planUndo() : []);
-        await enqueueWrite(planIfCurrent, undoProgress);
+        const planUndo: Plan = (undoEdits) =>
+          state === writtenState ? undoEdits.planUndo(undoSteps) : [];
+        await enqueueWrite(planUndo, undoProgress);
       };
     });
   }
@@ -177,18 +184,18 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
     listItemsWithPhotos: () => state.reads.listItemsWithPhotos(),
 
     saveRecords: (changes, progress) =>
-      enqueueWrite(() => state.edits.planSave(changes), progress),
+      enqueueWrite((edits) => edits.planSave(changes), progress),
     updateItems: (ids, change, progress) =>
-      enqueueWrite(() => state.edits.planUpdate(ids, change), progress),
+      enqueueWrite((edits) => edits.planUpdate(ids, change), progress),
     deleteRecords: (kind, ids, progress) =>
-      enqueueWrite(() => state.edits.planDelete(kind, ids), progress),
+      enqueueWrite((edits) => edits.planDelete(kind, ids), progress),
     restoreItems: (ids, progress) =>
-      enqueueWrite(() => state.edits.planRestore(ids), progress),
+      enqueueWrite((edits) => edits.planRestore(ids), progress),
     async purgeItems(ids) {
-      await enqueueWrite(() => state.edits.planPurge(ids));
+      await enqueueWrite((edits) => edits.planPurge(ids));
     },
     async purgeExpiredRecords() {
-      await enqueueWrite(() => state.edits.planExpiry());
+      await enqueueWrite((edits) => edits.planExpiry());
     },
     writeOrderSnapshots,
     eraseAllRecords: () =>

@@ -145,8 +145,8 @@ describe("unreadable entries", () => {
     ["truncated", (text) => text.slice(0, -100)],
     ["empty", () => ""],
     ["not JSON", () => "{broken"],
-    ["of another shape", () => '{"version":1,"parts":[]}\n{"id":[]}'],
-    ["missing a part", (text) => text.replace('"parts":[]', '"parts":[1]')],
+    ["of another shape", (text) => text.replace('"cents"', '"price"')],
+    ["damaged within", (text) => text.replace('"cents":[', '"cents":!')],
   ])("a chunk that is %s", (_, corruptText) => {
     async function openCorruptArchive() {
       const { storage } = await createArchive(createItems(200));
@@ -169,6 +169,13 @@ describe("unreadable entries", () => {
     });
   });
 
+  test("a chunk that lacks an overflow entry is counted", async () => {
+    const notes = "x".repeat(10_000);
+    const { storage } = await createArchive(createItems(30, { notes }));
+    storage.entries.delete(`${FIRST_CHUNK}/part/1`);
+    expect((await openTestArchive(storage)).unreadableEntries).toBe(1);
+  });
+
   test("a chunk whose read rejects is counted, and the rest opens", async () => {
     const { storage } = await createArchive(createItems(200));
     const archive = await openTestArchive(failReads(storage, FIRST_CHUNK));
@@ -187,7 +194,9 @@ describe("unreadable entries", () => {
 
   test("a corrupt record in a readable chunk is skipped, counted and kept", async () => {
     const { storage, ids } = await createArchive([{ title: "Torn" }, {}]);
-    const text = storage.entries.get(FIRST_CHUNK).replace('Torn\\"', "Torn!");
+    const text = storage.entries
+      .get(FIRST_CHUNK)
+      .replace('Torn",null', "Torn!,null");
     storage.entries.set(FIRST_CHUNK, text);
     const archive = await openTestArchive(storage);
     await archive.updateItems(ids, () => ({ favorite: true }));

@@ -1,5 +1,5 @@
 import type { Language } from "@rafta/core/text";
-import type { EntryStore } from "../storage/EntryStore";
+import type { EntryStore, StoredValues } from "../storage/EntryStore";
 import { encodeCurrency, type ItemTable } from "../storage/itemColumns";
 import { createYielder, flatMapInSlices } from "../timeSlicing";
 import type { Sort } from "../types";
@@ -29,12 +29,12 @@ export class ItemOrders {
   constructor(
     private readonly table: ItemTable,
     private readonly entryStore: EntryStore,
-    storedValues: ReadonlyMap<string, unknown>,
+    storedValues: StoredValues,
     public language: Language,
   ) {
     function createIndex(definition: IndexDefinition) {
-      const storedValue = storedValues.get(definition.name);
-      return new SortedIndex(table, definition, storedValue);
+      const snapshotLines = storedValues.get(definition.name) ?? [];
+      return new SortedIndex(table, definition, snapshotLines);
     }
     function createTitleOrder(titleLanguage: Language): TitleOrder {
       const { getTitleKey, ...definition } = defineTitleOrder(

@@ -1,5 +1,6 @@
 import type { EntryStore } from "../storage/EntryStore";
 import type { ItemColumnName, ItemTable } from "../storage/itemColumns";
+import { parseJson } from "../storage/parseJson";
 import { findRows } from "../storage/tables";
 
 export interface IndexDefinition {
@@ -58,8 +59,9 @@ export class SortedIndex {
   constructor(
     private readonly table: ItemTable,
     private readonly definition: IndexDefinition,
-    storedValue: unknown,
+    [snapshotText = ""]: readonly string[],
   ) {
+    const storedValue = parseJson(snapshotText);
     const snapshot = isSnapshot(storedValue) ? storedValue : EMPTY_SNAPSHOT;
     this.rows = snapshot.rows;
     this.snapshotRevision = snapshot.revision;
@@ -91,7 +93,9 @@ export class SortedIndex {
 
   async writeSnapshot(entryStore: EntryStore): Promise<void> {
     const snapshot = { revision: this.table.revision, rows: this.getRows() };
-    await entryStore.writeValue(this.definition.name, snapshot);
+    await entryStore.writeValue(this.definition.name, [
+      JSON.stringify(snapshot),
+    ]);
     this.snapshotRevision = snapshot.revision;
   }
 

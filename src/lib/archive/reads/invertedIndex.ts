@@ -5,17 +5,17 @@ export function createInvertedIndex(
   table: ItemTable,
   columnName: "labels" | "tags",
   getKeys: (value: string) => string[],
-): ReadonlyMap<string, readonly number[]> {
+): ReadonlyMap<string, ReadonlySet<number>> {
   const column = table.columns[columnName];
-  const rowsByKey = new Map<string, number[]>();
+  const rowsByKey = new Map<string, Set<number>>();
 
   function addRow(rowIndex: number) {
     if (!column[rowIndex]) return;
     const keys = getKeys(column[rowIndex]);
     for (let position = 0; position < keys.length; position++) {
       const rows = rowsByKey.get(keys[position]!);
-      if (rows) rows.push(rowIndex);
-      else rowsByKey.set(keys[position]!, [rowIndex]);
+      if (rows) rows.add(rowIndex);
+      else rowsByKey.set(keys[position]!, new Set([rowIndex]));
     }
   }
 
@@ -23,8 +23,8 @@ export function createInvertedIndex(
     if (!column[rowIndex]) return;
     for (const key of getKeys(column[rowIndex])) {
       const rows = rowsByKey.get(key)!;
-      rows.splice(rows.indexOf(rowIndex), 1);
-      if (rows.length === 0) rowsByKey.delete(key);
+      rows.delete(rowIndex);
+      if (rows.size === 0) rowsByKey.delete(key);
     }
   }
 

@@ -41,8 +41,8 @@ export function createSeriesReads(
     getRowsByLabels().forEach((rows, labels) => {
       const { series = null, seriesKey: key = "" } = parseLabels(labels) ?? {};
       const known = seriesByKey.get(key) ?? { key, series, rows: [] };
-      if (rows.length > known.rows.length) known.series = series;
-      known.rows = known.rows.concat(rows);
+      if (rows.size > known.rows.length) known.series = series;
+      known.rows = known.rows.concat([...rows]);
       seriesByKey.set(key, known);
     });
     return seriesByKey;

@@ -23,7 +23,7 @@ export function createUsedValueLister(
     const hasType = (row: number) => CATEGORIES[category[row]!]?.type === type;
     const counts = new Map<string, number>();
     getRowsByTag().forEach((rows, tag) => {
-      const count = type ? rows.filter(hasType).length : rows.length;
+      const count = type ? [...rows].filter(hasType).length : rows.size;
       if (count > 0) counts.set(tag, count);
     });
     return counts;
@@ -40,7 +40,7 @@ export function createUsedValueLister(
       const value = fields?.[field];
       if (!value || (type && fields.type !== type)) return;
       if (!TYPE_LAYOUTS[fields.type].fields.includes(field)) return;
-      counts.set(value, (counts.get(value) ?? 0) + rows.length);
+      counts.set(value, (counts.get(value) ?? 0) + rows.size);
     });
     return counts;
   }

@@ -10,8 +10,11 @@ const MAX_ENTRY_LENGTH = 320_000;
 
 const PART_KEY = /^(.+)\/part\/(\d+)$/;
 
+/** The lines of each stored value by name. An unreadable value has none. */
+export type StoredValues = ReadonlyMap<string, string[]>;
+
 const versionSchema = z.object({ version: z.int() });
-const headerSchema = z.object({ parts: z.array(z.int()) });
+const headerSchema = z.object({ length: z.int(), parts: z.array(z.int()) });
 
 function throwStorageError(cause: unknown): never {
   throw new ArchiveError("storageFailed", `Storage failed: ${cause}`, cause);
@@ -43,9 +46,9 @@ async function readEntries(storage: KeyValueStore, keys: readonly string[]) {
 }
 
 /**
- * One archive's named JSON values: versioned, of any size, and each written
- * atomically. A long value overflows into part entries with unused numbers.
- * The main entry lists them and is written last, which commits the value.
+ * One archive's named values, each a list of lines: versioned, of any size,
+ * and written atomically. A long value overflows into part entries with unused
+ * numbers. The main entry lists them and is written last, which commits it.
  */
 export class EntryStore {
   private readonly prefix: string;
@@ -59,10 +62,9 @@ export class EntryStore {
     this.prefix = `archive/${encodeURIComponent(archiveName)}/`;
   }
 
-  /** Every stored value by name, with `undefined` for an unreadable one. */
-  async readValues(): Promise<Map<string, unknown>> {
+  async readValues(): Promise<Map<string, string[]>> {
     const entries = await readEntries(this.storage, await this.listKeys());
-    const values = new Map<string, unknown>();
+    const values = new Map<string, string[]>();
     for (const key of entries.keys()) {
       const name = key.slice(this.prefix.length);
       const [, ownerName, partNumber] = PART_KEY.exec(name) ?? [];
@@ -72,8 +74,9 @@ export class EntryStore {
     return values;
   }
 
-  async writeValue(name: string, value: unknown): Promise<void> {
-    const [firstText, ...partTexts] = splitText(JSON.stringify(value));
+  async writeValue(name: string, lines: readonly string[]): Promise<void> {
+    const body = lines.join("\n");
+    const [firstText, ...partTexts] = splitText(body);
     const storedParts = this.getStoredParts(name);
     const parts: number[] = [];
     for (const text of partTexts) {
@@ -82,7 +85,11 @@ export class EntryStore {
       storedParts.push(partNumber);
       parts.push(partNumber);
     }
-    const header = JSON.stringify({ version: FORMAT_VERSION, parts });
+    const header = JSON.stringify({
+      version: FORMAT_VERSION,
+      length: body.length,
+      parts,
+    });
     await this.writeEntry(this.prefix + name, `${header}\n${firstText}`);
     await this.removeUnusedParts(name, parts);
   }
@@ -122,7 +129,7 @@ export class EntryStore {
     return parts;
   }
 
-  private parseValue(name: string, entries: Map<string, string>): unknown {
+  private parseValue(name: string, entries: Map<string, string>): string[] {
     const text = entries.get(this.prefix + name) ?? "";
     const [headerText = ""] = text.split("\n", 1);
     const header = parseJson(headerText);
@@ -133,11 +140,11 @@ export class EntryStore {
         `Entry "${name}" has format version ${version}; the newest supported is ${FORMAT_VERSION}.`,
       );
     }
-    const partTexts = headerSchema
-      .safeParse(header)
-      .data?.parts.map((number) => entries.get(this.getPartKey(name, number)));
-    if (!partTexts?.every(Boolean)) return undefined;
-    return parseJson(text.slice(headerText.length) + partTexts.join(""));
+    const { length, parts = [] } = headerSchema.safeParse(header).data ?? {};
+    const partKeys = parts.map((number) => this.getPartKey(name, number));
+    const fullText = text + partKeys.map((key) => entries.get(key)).join("");
+    const bodyLength = fullText.length - `${headerText}\n`.length;
+    return bodyLength === length ? fullText.split("\n").slice(1) : [];
   }
 
   /** The value is already committed, so a failure here only defers the removal to its next write. */

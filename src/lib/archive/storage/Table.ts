@@ -4,13 +4,15 @@ import type { StoredRecord } from "../types";
 import {
   CHUNK_SIZE,
   copyChunk,
+  decodeChunk,
+  encodeChunk,
   getRow,
   isChunk,
   joinChunks,
   setRow,
   type Columns,
 } from "./columns";
-import type { EntryStore } from "./EntryStore";
+import type { EntryStore, StoredValues } from "./EntryStore";
 import { decodeRecord, encodeRecord } from "./recordCodec";
 
 export const ROW_STATE = { empty: 0, live: 1, deleted: 2, purged: 3 } as const;
@@ -72,15 +74,16 @@ export class Table<K extends RecordKind, Derived extends object = object> {
     readonly kind: K,
     private readonly derivedColumns: DerivedColumns<K, Derived>,
     private readonly entryStore: EntryStore,
-    storedValues: ReadonlyMap<string, unknown>,
+    storedValues: StoredValues,
   ) {
     this.emptyRow = { ...EMPTY_BASE_ROW, ...derivedColumns.emptyValues };
     const chunkName = new RegExp(`^${kind}/(\\d+)$`);
     const chunks: (Columns<BaseRow & Derived> | undefined)[] = [];
-    for (const [name, value] of storedValues) {
+    for (const [name, lines] of storedValues) {
       const chunkIndex = Number(chunkName.exec(name)?.[1]);
       if (Number.isNaN(chunkIndex)) continue;
-      chunks[chunkIndex] = isChunk(value, this.emptyRow) ? value : undefined;
+      const chunk = decodeChunk(lines);
+      chunks[chunkIndex] = isChunk(chunk, this.emptyRow) ? chunk : undefined;
       if (!chunks[chunkIndex]) this.unreadableChunks.add(chunkIndex);
     }
     this.columns = joinChunks(chunks, this.emptyRow);
@@ -151,12 +154,12 @@ export class Table<K extends RecordKind, Derived extends object = object> {
           rows.set(rowIndex, row);
           setRow(chunk, rowIndex % CHUNK_SIZE, row);
         });
-        return this.entryStore.writeValue(name, chunk);
+        return this.entryStore.writeValue(name, encodeChunk(chunk));
       },
       revertStorage: () => {
         const chunk = copyChunk(this.columns, chunkIndex);
         return chunk.id.length > 0
-          ? this.entryStore.writeValue(name, chunk)
+          ? this.entryStore.writeValue(name, encodeChunk(chunk))
           : this.entryStore.removeValue(name);
       },
       applyToMemory: () =>

@@ -1,3 +1,5 @@
+import { parseJson } from "./parseJson";
+
 /** Rows stored column by column, in arrays of equal length. */
 export type Columns<Row> = { [Name in keyof Row]: Row[Name][] };
 
@@ -14,6 +16,16 @@ function createColumns<Row extends object>(
 ): Columns<Row> {
   const entries = names.map((name) => [name, createColumn(name)]);
   return Object.fromEntries(entries) as Columns<Row>;
+}
+
+/** The first line holds the other columns. Each record follows on its own line, so opening parses none of them. */
+export function encodeChunk(chunk: { record: string[] }): string[] {
+  const { record: encodedRecords, ...otherColumns } = chunk;
+  return [JSON.stringify(otherColumns), ...encodedRecords];
+}
+
+export function decodeChunk(lines: string[]): unknown {
+  return { ...Object(parseJson(lines[0] ?? "")), record: lines.slice(1) };
 }
 
 /** Whether `value` has the columns of `emptyRow`, all of one length that fits a chunk. */

@@ -1,7 +1,7 @@
 import type { RecordKind, Records } from "@rafta/core/records";
 import { isTombstone } from "@rafta/core/sync";
 import type { StoredRecord } from "../types";
-import type { EntryStore } from "./EntryStore";
+import type { EntryStore, StoredValues } from "./EntryStore";
 import { ITEM_COLUMNS } from "./itemColumns";
 import { Table } from "./Table";
 
@@ -14,7 +14,7 @@ const NO_COLUMNS = { emptyValues: {}, deriveValues: () => ({}) };
 
 export function createTables(
   entryStore: EntryStore,
-  storedValues: ReadonlyMap<string, unknown>,
+  storedValues: StoredValues,
 ) {
   return {
     item: new Table("item", ITEM_COLUMNS, entryStore, storedValues),

@@ -1,5 +1,5 @@
 import type { Stamps } from "@rafta/core/records";
-import type { EntryStore } from "../storage/EntryStore";
+import type { EntryStore, StoredValues } from "../storage/EntryStore";
 import type { ArchiveOptions } from "../types";
 
 const VALUE_NAME = "clockOffset";
@@ -11,9 +11,9 @@ const OFFSET_TOLERANCE_MS = 1000;
 export function createClock(
   { deviceId, now = () => Date.now() }: ArchiveOptions,
   entryStore: EntryStore,
-  storedValues: ReadonlyMap<string, unknown>,
+  storedValues: StoredValues,
 ) {
-  let storedOffset = Number(storedValues.get(VALUE_NAME)) || 0;
+  let storedOffset = Number(storedValues.get(VALUE_NAME)?.[0]) || 0;
   let offset = storedOffset;
   const getTime = () => Math.max(0, Math.round(now() + offset));
 
@@ -34,7 +34,7 @@ export function createClock(
     async setOffset(milliseconds: number): Promise<void> {
       offset = milliseconds;
       if (Math.abs(offset - storedOffset) < OFFSET_TOLERANCE_MS) return;
-      await entryStore.writeValue(VALUE_NAME, milliseconds);
+      await entryStore.writeValue(VALUE_NAME, [String(milliseconds)]);
       storedOffset = milliseconds;
     },
   };

@@ -57,8 +57,44 @@ function hasSameContent(a: Stamps, b: Stamps): boolean {
   return fingerprint({ ...a, updatedAt, deletedAt, edits }) === fingerprint(b);
 }
 
+interface UndoStep {
+  kind: RecordKind;
+  written: Stamps;
+  getPrevious(): Stamps | undefined;
+}
+
+/** Call before `records` are committed. Photos are never undone, because a deleted item still lists them. */
+export function captureUndoSteps(
+  tables: Tables,
+  records: readonly StoredRecord[],
+): UndoStep[] {
+  return records
+    .filter(({ kind }) => kind !== "photo")
+    .map(({ kind, record }) => ({
+      kind,
+      written: record,
+      getPrevious: tables[kind].captureRecord(record.id),
+    }));
+}
+
+export type EditPlanner = ReturnType<typeof createEditPlanner>;
+
 /** Builds the records that each kind of write stores. Nothing here changes the tables. */
-export function createEditPlanner(tables: Tables, clock: Clock) {
+export function createEditPlanner(
+  tables: Tables,
+  clock: Clock,
+  progress?: Progress,
+) {
+  /** While a long plan is built, progress is reported with nothing stored yet. */
+  function mapInputs<Input, Output>(
+    inputs: readonly Input[],
+    transform: (input: Input) => Output | Output[],
+  ) {
+    return flatMapInSlices(inputs, transform, () =>
+      progress?.(0, inputs.length),
+    );
+  }
+
   function getVersion(kind: RecordKind, id: string) {
     return getStoredRecordById(tables[kind] as Table<RecordKind>, id)?.record;
   }
@@ -74,7 +110,7 @@ export function createEditPlanner(tables: Tables, clock: Clock) {
 
   /** Purges the deleted items among `ids`, and their reminders. */
   async function planPurge(ids: readonly string[]) {
-    const items = await flatMapInSlices(ids, (id) => {
+    const items = await mapInputs(ids, (id) => {
       const item = getItem(id);
       if (!item || item.deletedAt === null) return [];
       return markDirty("item", tombstoneOf(item));
@@ -91,7 +127,7 @@ export function createEditPlanner(tables: Tables, clock: Clock) {
     const table = tables[kind];
     const cutoff = clock.getTime() - RESTORE_PERIOD_MS;
     const deletedRows = [...findRows(table.columns.state, ROW_STATE.deleted)];
-    return flatMapInSlices<number, Stamps>(deletedRows, (rowIndex) => {
+    return mapInputs<number, Stamps>(deletedRows, (rowIndex) => {
       const record = table.peekRecord(rowIndex);
       return record && (record.deletedAt ?? cutoff) < cutoff ? record : [];
     });
@@ -106,7 +142,7 @@ export function createEditPlanner(tables: Tables, clock: Clock) {
         ...photos.map((content) => ({ kind: "photo" as const, content })),
         ...reminders.map((content) => ({ kind: "reminder" as const, content })),
       ];
-      return flatMapInSlices(inputs, ({ kind, content }) =>
+      return mapInputs(inputs, ({ kind, content }) =>
         validateRecord(kind, stampEdit(content, getVersion(kind, content.id))),
       );
     },
@@ -115,7 +151,7 @@ export function createEditPlanner(tables: Tables, clock: Clock) {
       ids: readonly string[],
       getChanges: (item: Item) => Partial<ItemFields>,
     ) =>
-      flatMapInSlices(ids, (id) => {
+      mapInputs(ids, (id) => {
         const item = getItem(id);
         if (item?.deletedAt !== null) return [];
         const changes = getChanges(item);
@@ -126,7 +162,7 @@ export function createEditPlanner(tables: Tables, clock: Clock) {
 
     planDelete(kind: RecordKind, ids: readonly string[]) {
       const deletedAt = clock.getTime();
-      return flatMapInSlices(ids, (id) => {
+      return mapInputs(ids, (id) => {
         const record = getVersion(kind, id);
         if (record?.deletedAt !== null) return [];
         return markDirty(kind, { ...stampEdit(record, record), deletedAt });
@@ -134,7 +170,7 @@ export function createEditPlanner(tables: Tables, clock: Clock) {
     },
 
     planRestore: (ids: readonly string[]) =>
-      flatMapInSlices(ids, (id) => {
+      mapInputs(ids, (id) => {
         const item = getItem(id);
         if (!item || item.deletedAt === null) return [];
         return markDirty("item", stampEdit(item, item));
@@ -149,35 +185,22 @@ export function createEditPlanner(tables: Tables, clock: Clock) {
       ];
     },
 
-    /**
-     * Call before `records` are committed. The returned function plans the
-     * edits that revert those of them that have not changed since. Photos stay,
-     * because an item in Recently deleted still lists them.
-     */
-    prepareUndo(records: readonly StoredRecord[]) {
-      const steps = records
-        .filter(({ kind }) => kind !== "photo")
-        .map(({ kind, record }) => ({
-          kind,
-          written: record,
-          getPrevious: tables[kind].captureRecord(record.id),
-        }));
-      return () =>
-        flatMapInSlices(steps, ({ kind, written, getPrevious }) => {
-          const current = getVersion(kind, written.id);
-          if (!current || isTombstone(current)) return [];
-          if (!hasSameContent(current, written)) return [];
-          const previous = getPrevious();
-          const reverted =
-            previous && !isTombstone(previous)
-              ? previous
-              : { ...current, deletedAt: clock.getTime() };
-          const { deletedAt } = reverted;
-          return markDirty(kind, {
-            ...stampEdit(reverted, current),
-            deletedAt,
-          });
+    /** Reverts the records that have not changed since. */
+    planUndo: (steps: readonly UndoStep[]) =>
+      mapInputs(steps, ({ kind, written, getPrevious }) => {
+        const current = getVersion(kind, written.id);
+        if (!current || isTombstone(current)) return [];
+        if (!hasSameContent(current, written)) return [];
+        const previous = getPrevious();
+        const reverted =
+          previous && !isTombstone(previous)
+            ? previous
+            : { ...current, deletedAt: clock.getTime() };
+        const { deletedAt } = reverted;
+        return markDirty(kind, {
+          ...stampEdit(reverted, current),
+          deletedAt,
         });
-    },
+      }),
   };
 }
