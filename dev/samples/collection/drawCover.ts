@@ -19,8 +19,7 @@ export async function drawCover(
   const context = canvas.getContext("2d");
   if (!context) throw new Error("The 2D canvas context is unavailable.");
 
-  const isBook = item.type === "comic" || item.type === "manga";
-  const heading = (isBook && seriesOf(item)?.name) || item.title;
+  const heading = seriesOf(item)?.name ?? item.title;
   const number = parseInt(numberOf(item) ?? "0", 10);
   const hue = getHue(heading) + number * 12;
 

@@ -1,11 +1,20 @@
+import type { Item, Unstamped } from "@rafta/core/records";
 import { randomUUID } from "expo-crypto";
 import { currentLanguage } from "@/i18n";
 import { openArchive } from "@/lib/archive";
 import { photoFileName } from "@/lib/photos/photoStore";
 import { openArchiveSlot } from "@/lib/settings";
-import type { Services } from "@/services/types";
+import type { PhotoFiles, Services } from "@/services/types";
 import { COVER_SIZE, drawCover } from "./drawCover";
 import { SAMPLE_ITEMS } from "./items";
+
+async function createCoverPhoto(item: Unstamped<Item>, photoFiles: PhotoFiles) {
+  const id = randomUUID();
+  const jpegBytes = await drawCover(item);
+  await photoFiles.write(photoFileName(id), jpegBytes);
+  await photoFiles.write(photoFileName(id, "thumbnail"), jpegBytes);
+  return { ...COVER_SIZE, id, itemId: item.id, remoteKey: null };
+}
 
 /** Adds the sample items to the local archive if it is empty. Call it before `startApp`. */
 export async function loadSampleCollection({ storage, photoFiles }: Services) {
@@ -18,14 +27,12 @@ export async function loadSampleCollection({ storage, photoFiles }: Services) {
   if (archive.countItems("owned") + archive.countItems("wishlist") > 0) return;
 
   for (const fields of SAMPLE_ITEMS) {
-    const itemId = randomUUID();
-    const photo = { ...COVER_SIZE, id: randomUUID(), itemId, remoteKey: null };
-    const jpegBytes = await drawCover(fields);
-    await photoFiles.write(photoFileName(photo.id), jpegBytes);
-    await photoFiles.write(photoFileName(photo.id, "thumbnail"), jpegBytes);
+    const item = { ...fields, id: randomUUID() };
+    const isBook = item.type === "comic" || item.type === "manga";
+    const photos = isBook ? [await createCoverPhoto(item, photoFiles)] : [];
     await archive.saveRecords({
-      items: [{ ...fields, id: itemId, photoIds: [photo.id] }],
-      photos: [photo],
+      items: [{ ...item, photoIds: photos.map(({ id }) => id) }],
+      photos,
     });
   }
 }

@@ -6,6 +6,8 @@ import { Icon, Text } from "@/ui";
 import { usePhotoAddress } from "./_hooks/usePhotoAddress";
 import { TYPE_ICONS } from "./_lib/looks";
 
+export const COVER_ASPECT_RATIO = 3 / 4;
+
 interface Props {
   item: ItemFields;
   /** Fills its parent's width, as in the grid. */
@@ -62,7 +64,7 @@ export function ItemCover({ item, large, style }: Props) {
 
 const styles = StyleSheet.create({
   cover: {
-    aspectRatio: 3 / 4,
+    aspectRatio: COVER_ASPECT_RATIO,
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,

@@ -2,6 +2,6 @@ export { usePhotoAddress } from "./_hooks/usePhotoAddress";
 export { CONDITION_TINTS, TYPE_ICONS } from "./_lib/looks";
 export { ConditionPill } from "./ConditionPill";
 export { CurrencySheet } from "./CurrencySheet";
-export { ItemCover } from "./ItemCover";
+export { COVER_ASPECT_RATIO, ItemCover } from "./ItemCover";
 export { ItemRow } from "./ItemRow";
 export { ItemPrice, ItemSummary } from "./ItemSummary";

@@ -1,9 +1,15 @@
 import type { Item } from "@rafta/core/records";
 import { memo } from "react";
 import { View } from "react-native";
-import { ConditionPill, ItemCover, ItemPrice } from "@/components/shelf";
+import {
+  ConditionPill,
+  COVER_ASPECT_RATIO,
+  ItemCover,
+  ItemPrice,
+  TYPE_ICONS,
+} from "@/components/shelf";
 import { radius, size, space, themedStyles } from "@/theme";
-import { ChoiceMark, Column, Text, Touchable } from "@/ui";
+import { ChoiceMark, Column, Icon, Row, Text, Touchable } from "@/ui";
 import { useItemCard } from "../../_hooks/useItemCard";
 import { FavoriteButton } from "./FavoriteButton";
 
@@ -19,17 +25,22 @@ export const GridCard = memo(function GridCard({ item }: { item: Item }) {
           <Text variant="label" numberOfLines={2}>
             {item.title}
           </Text>
-          <ItemPrice item={item} />
+          <Row wrap gap="xs">
+            <Icon name={TYPE_ICONS[item.type]} size={13} tint={item.type} />
+            <ItemPrice item={item} />
+          </Row>
           {item.condition && <ConditionPill condition={item.condition} />}
         </Column>
       </Touchable>
-      <View style={[styles.corner, isSelecting && styles.nonInteractive]}>
-        <View style={styles.cornerBackground} />
-        {isSelecting ? (
-          <ChoiceMark kind="checkbox" checked={isSelected} />
-        ) : (
-          <FavoriteButton item={item} onPress={toggleFavorite} />
-        )}
+      <View style={[styles.coverOverlay, isSelecting && styles.nonInteractive]}>
+        <View style={styles.corner}>
+          <View style={styles.cornerBackground} />
+          {isSelecting ? (
+            <ChoiceMark kind="checkbox" checked={isSelected} />
+          ) : (
+            <FavoriteButton item={item} onPress={toggleFavorite} />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -45,10 +56,16 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
   },
   body: { flexGrow: 1, overflow: "hidden", borderRadius: radius.card },
   caption: { alignItems: "flex-start", padding: space.sm },
-  corner: {
+  // The control sits at the bottom of the cover, because titles are printed at the top.
+  coverOverlay: {
     position: "absolute",
-    top: 0,
-    right: 0,
+    width: "100%",
+    aspectRatio: COVER_ASPECT_RATIO,
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
+    pointerEvents: "box-none",
+  },
+  corner: {
     width: size.touch,
     height: size.touch,
     alignItems: "center",

@@ -2,10 +2,10 @@ import { describeRuns } from "@rafta/core/numbering";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { TYPE_ICONS } from "@/components/shelf";
+import { ItemCover } from "@/components/shelf";
 import type { SeriesGroup } from "@/lib/archive";
 import { space } from "@/theme";
-import { Card, Column, Icon, IconDisc, Row, Text, Touchable } from "@/ui";
+import { Card, Column, Icon, Row, Text, Touchable } from "@/ui";
 import { MissingNumberChips } from "./MissingNumberChips";
 
 interface Props {
@@ -17,17 +17,14 @@ interface Props {
 export function SeriesCard({ group, isExpanded, onToggle }: Props) {
   const { t } = useTranslation();
   const { series, items } = group;
+  const [firstItem] = items.slice(0, 1);
   const ownedNumbers = useMemo(() => group.listNumbers("owned"), [group]);
   const countText = t("common.items", { count: items.length });
   return (
     <Card style={styles.card}>
       <Touchable aria-expanded={isExpanded} onPress={onToggle}>
         <Row gap="md">
-          <IconDisc
-            size={44}
-            icon={series ? TYPE_ICONS[series.type] : "cube-outline"}
-            tint={series?.type ?? "neutral"}
-          />
+          {firstItem && <ItemCover item={firstItem} />}
           <Column grow gap="none">
             <Text variant="strong" numberOfLines={2}>
               {series?.name ?? t("collection.series.none")}
