@@ -83,14 +83,10 @@ test("Got it keeps the typed price when storage is full", async ({ page }) => {
   await expect(getField(page, "Purchase price")).toHaveValue("8");
 });
 
-test("Got it can add a copy to an owned item with the same code", async ({
+test("Got it adds a copy and its price to an owned item with the same code", async ({
   page,
 }) => {
-  const ownedItem = {
-    ...WISHLIST_ITEM,
-    status: "owned",
-    purchasePrice: "8.00",
-  } as const;
+  const ownedItem = { ...WISHLIST_ITEM, status: "owned" } as const;
   await openAppWithItems(page, [WISHLIST_ITEM, ownedItem], "/wishlist");
   await submitPurchase(page, "8");
   await getButton(page, "Add another copy").click();

@@ -1,4 +1,3 @@
-export { askSameCode } from "./_lib/askSameCode";
 export { ConditionPicker } from "./_components/inputs/ConditionPicker";
 export { CurrencyPicker } from "./_components/inputs/CurrencyPicker";
 export { PriceInput } from "./_components/inputs/PriceInput";

@@ -8,7 +8,6 @@ export const wishlist = {
   priceHint:
     "{quantity, plural, =1 {} other {For one copy. }}You can leave it empty.",
   moved: "Moved to your collection: {title}",
-  copyAdded: "Another copy added: {title}",
   noMatches: {
     title: "Not on your wishlist",
     message: "Try fewer words, or a series or tag name.",

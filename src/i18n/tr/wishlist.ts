@@ -10,7 +10,6 @@ export const wishlist: typeof english = {
   priceHint:
     "{quantity, plural, =1 {} other {Bir adedin fiyatı. }}Boş bırakabilirsin.",
   moved: "Koleksiyonuna taşındı: {title}",
-  copyAdded: "Bir kopya daha eklendi: {title}",
   noMatches: {
     title: "İstek listende yok",
     message: "Daha az kelimeyle ya da bir seri veya etiket adıyla dene.",

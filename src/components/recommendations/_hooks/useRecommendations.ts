@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useState } from "react";
-import { z } from "zod";
 import { useApi } from "@/hooks/useApi";
 import { useArchiveRead } from "@/hooks/useArchive";
 import { useDefaultCurrency, useKept } from "@/hooks/useKept";

@@ -1,13 +1,12 @@
-import { sameCodeItem } from "@rafta/core/item";
+import { itemFieldsSchema } from "@rafta/core/item";
 import { amountAsTyped } from "@rafta/core/money";
 import type { Item } from "@rafta/core/records";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { askSameCode, usePriceParser } from "@/components/item";
+import { submitItem, usePriceParser } from "@/components/item";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
 import { useLanguage } from "@/i18n";
-import { getPurchaseFields, mergePurchase } from "../_lib/purchase";
+import { getPurchaseFields } from "../_lib/purchase";
 
 export function usePurchaseForm(item: Item, onSaved: () => void) {
   const { t } = useTranslation();
@@ -27,36 +26,20 @@ export function usePurchaseForm(item: Item, onSaved: () => void) {
     setError(undefined);
   }
 
-  /** Resolves to whether the purchase was stored. */
-  async function savePurchase(fields: ReturnType<typeof getPurchaseFields>) {
-    const purchased = { ...item, ...fields };
-    const duplicate =
-      item.code &&
-      sameCodeItem(archive.findItemsByProduct(item.code), purchased);
-    if (duplicate) {
-      const choice = await askSameCode(duplicate, purchased);
-      if (choice === null) return false;
-      if (choice === "addCopy") {
-        return write(
-          () => mergePurchase(archive, purchased, duplicate.id),
-          t("wishlist.copyAdded", { title: duplicate.title }),
-        );
-      }
-    }
-    return write(
-      () => archive.updateItems([item.id], () => fields),
-      t("wishlist.moved", { title: item.title }),
-    );
-  }
-
   async function submitForm() {
     if (isSaving) return;
     const price = parsePrice(priceText, currency, { isCurrencyLocked });
     if (!price.ok) return setError(price.error);
     setIsSaving(true);
-    const isSaved = await savePurchase(getPurchaseFields(item, price));
+    const original = itemFieldsSchema.parse(item);
+    const fields = { ...original, ...getPurchaseFields(original, price) };
+    const savedId = await submitItem(
+      archive,
+      { itemId: item.id, original, fields, newPhotos: [] },
+      t("wishlist.moved", { title: item.title }),
+    );
     setIsSaving(false);
-    if (isSaved) onSaved();
+    if (savedId !== null) onSaved();
   }
 
   return {
