@@ -9,7 +9,6 @@ export const transfer = {
     changeFile: "Change file",
     rows: "{count, plural, one {# row} other {# rows}}",
     confirm: "Import {count, plural, one {# item} other {# items}}",
-    running: "Importing…",
   },
   errors: {
     readFailed:

@@ -11,7 +11,6 @@ export const transfer: typeof english = {
     changeFile: "Dosyayı değiştir",
     rows: "{count, number} satır",
     confirm: "{count, number} parçayı içe aktar",
-    running: "İçe aktarılıyor…",
   },
   errors: {
     readFailed:

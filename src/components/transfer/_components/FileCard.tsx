@@ -4,23 +4,17 @@ import { Card, Column, IconButton, IconDisc, Row, Text } from "@/ui";
 interface Props {
   fileName: string;
   rowCount: number;
-  disabled: boolean;
   onChangeFile(): void;
 }
 
-export function FileCard({
-  fileName,
-  rowCount,
-  disabled,
-  onChangeFile,
-}: Props) {
+export function FileCard({ fileName, rowCount, onChangeFile }: Props) {
   const { t } = useTranslation();
   return (
     <Card>
       <Row gap="md">
-        <IconDisc icon="document-text-outline" size={44} />
+        <IconDisc icon="document-text-outline" />
         <Column grow gap="none">
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="label" numberOfLines={2}>
             {fileName}
           </Text>
           <Text variant="small" color="muted">
@@ -31,7 +25,6 @@ export function FileCard({
           icon="folder-open-outline"
           color="accent"
           label={t("transfer.import.changeFile")}
-          disabled={disabled}
           onPress={onChangeFile}
         />
       </Row>

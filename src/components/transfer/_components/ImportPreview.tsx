@@ -1,18 +1,18 @@
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { showSaveFailure } from "@/hooks/write";
+import type { Progress } from "@/lib/archive";
 import { runImport, type ImportResult, type Table } from "@/lib/transfer";
-import { Button, ProgressBar, Screen, Spinner, Text } from "@/ui";
+import { Screen, Spinner, Text } from "@/ui";
 import { useImportContext } from "../_hooks/useImportContext";
 import type { LoadedFile } from "../_hooks/useImportFile";
 import { useImportPlan } from "../_hooks/useImportPlan";
-import { useProgressTask } from "../_hooks/useProgressTask";
 import { getBlockingMessage } from "../_lib/blockingMessage";
 import { ColumnsSection } from "./ColumnsSection";
 import { FileCard } from "./FileCard";
 import { MappingQuestions } from "./MappingQuestions";
 import { PreviewSection } from "./PreviewSection";
+import { ProgressButton } from "./ProgressButton";
 
 interface Props {
   file: LoadedFile;
@@ -26,20 +26,17 @@ export function ImportPreview({ file, onChangeFile, onImported }: Props) {
   const { table, mapping, setMapping, changeHasHeader, plan, isPlanning } =
     useImportPlan(context, file.table);
   const [isReimportEnabled, setIsReimportEnabled] = useState(false);
-  const { progress, runTask } = useProgressTask(showSaveFailure);
 
   const ambiguities = plan?.ambiguities ?? [];
   const blockingMessage = getBlockingMessage(t, table, mapping, ambiguities);
   const { validCount = 0, importedBeforeCount = 0 } = plan ?? {};
   const itemCount = validCount - (isReimportEnabled ? 0 : importedBeforeCount);
 
-  function confirmImport() {
+  async function confirmImport(onProgress: Progress) {
     if (!plan) return;
-    void runTask(async (onProgress) => {
-      const createDuplicateId = isReimportEnabled ? randomUUID : undefined;
-      const options = { createDuplicateId, onProgress };
-      onImported(table, await runImport(context, plan, options));
-    });
+    const createDuplicateId = isReimportEnabled ? randomUUID : undefined;
+    const options = { createDuplicateId, onProgress };
+    onImported(table, await runImport(context, plan, options));
   }
 
   const editorProps = { table, mapping, onChange: setMapping };
@@ -53,18 +50,15 @@ export function ImportPreview({ file, onChangeFile, onImported }: Props) {
               {blockingMessage}
             </Text>
           )}
-          {progress && (
-            <ProgressBar label={t("transfer.import.running")} {...progress} />
-          )}
-          <Button
+          <ProgressButton
             label={
               isPlanning || blockingMessage
                 ? t("transfer.import.title")
                 : t("transfer.import.confirm", { count: itemCount })
             }
-            busy={isPlanning || progress !== null}
+            busy={isPlanning}
             disabled={blockingMessage !== undefined}
-            onPress={confirmImport}
+            runWrite={confirmImport}
           />
         </>
       }
@@ -72,13 +66,12 @@ export function ImportPreview({ file, onChangeFile, onImported }: Props) {
       <FileCard
         fileName={file.name}
         rowCount={table.rows.length}
-        disabled={progress !== null}
         onChangeFile={onChangeFile}
       />
       <MappingQuestions {...editorProps} ambiguities={ambiguities} />
       <ColumnsSection {...editorProps} onChangeHasHeader={changeHasHeader} />
       {isPlanning && !plan && <Spinner fill />}
-      {plan && (
+      {plan && !blockingMessage && (
         <PreviewSection
           table={table}
           plan={plan}

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { showSaveFailure } from "@/hooks/write";
+import type { Progress } from "@/lib/archive";
 import type { ImportResult, Table } from "@/lib/transfer";
 import { space } from "@/theme";
 import {
@@ -11,7 +11,6 @@ import {
   EmptyState,
   Notice,
   PagedList,
-  ProgressBar,
   Row,
   Screen,
   SectionHeading,
@@ -19,9 +18,9 @@ import {
   Text,
   useAnnouncement,
 } from "@/ui";
-import { useProgressTask } from "../_hooks/useProgressTask";
 import { listSummaryEntries } from "../_lib/summaryEntries";
 import { DiagnosticText } from "./DiagnosticText";
+import { ProgressButton } from "./ProgressButton";
 
 interface Props {
   table: Table;
@@ -73,34 +72,27 @@ function SummaryHeader({ result, onClose }: Omit<Props, "table">) {
 
 function SummaryFooter({ result, onClose }: Omit<Props, "table">) {
   const { t } = useTranslation();
-  const { progress, runTask } = useProgressTask(showSaveFailure);
 
-  function undoImport() {
-    void runTask(async (onProgress) => {
-      await result.undo(onProgress);
-      showSnack({ message: t("common.undone") });
-      onClose();
-    });
+  async function undoImport(onProgress: Progress) {
+    await result.undo(onProgress);
+    showSnack({ message: t("common.undone") });
+    onClose();
   }
 
   return (
     <>
-      {progress && <ProgressBar label={t("common.saving")} {...progress} />}
-      <Row wrap>
-        {result.addedCount > 0 && (
-          <Button
-            kind="secondary"
-            label={t("common.undo")}
-            busy={progress !== null}
-            onPress={undoImport}
-          />
-        )}
-        <Button
-          grow
-          label={t("transfer.summary.viewItems")}
-          onPress={() => router.dismissTo("/")}
+      {result.addedCount > 0 && (
+        <ProgressButton
+          kind="secondary"
+          icon="arrow-undo-outline"
+          label={t("common.undo")}
+          runWrite={undoImport}
         />
-      </Row>
+      )}
+      <Button
+        label={t("transfer.summary.viewItems")}
+        onPress={() => router.dismissTo("/")}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ItemSummary } from "@/components/shelf";
+import { ConditionPill, ItemPrice, ItemSummary } from "@/components/shelf";
 import type { ParsedRow, Table } from "@/lib/transfer";
 import { space, themedStyles } from "@/theme";
 import { Column, IconDisc, Pill, Row, Text } from "@/ui";
@@ -30,18 +30,18 @@ export function PreviewRow({
       </Row>
     );
   }
-  const isOnWishlist = item.status === "wishlist";
   return (
     <Column role="listitem" gap="sm" style={styles.row}>
-      <ItemSummary item={item} />
-      {(isOnWishlist || skip) && (
-        <Row wrap>
-          {isOnWishlist && (
+      <ItemSummary item={item}>
+        <Row wrap style={styles.facts}>
+          <ItemPrice item={item} />
+          {item.condition && <ConditionPill condition={item.condition} />}
+          {item.status === "wishlist" && (
             <Pill icon="heart" tint="brand" label={t("common.tabs.wishlist")} />
           )}
           {skip && <Pill label={t("transfer.diagnostics.importedBefore")} />}
         </Row>
-      )}
+      </ItemSummary>
       {warnings.map((warning, index) => (
         <DiagnosticText key={index} table={table} diagnostic={warning} />
       ))}
@@ -55,4 +55,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
+  facts: { rowGap: space.xs },
 }));

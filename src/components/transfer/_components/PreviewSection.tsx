@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import type { ImportPlan, Table } from "@/lib/transfer";
 import { Choice, Column, Pill, Row, Section, Text } from "@/ui";
@@ -13,8 +12,7 @@ interface Props {
   onChangeReimport(isEnabled: boolean): void;
 }
 
-/** Memoized because its parent renders on every progress update. */
-export const PreviewSection = memo(function PreviewSection({
+export function PreviewSection({
   table,
   plan,
   isReimportEnabled,
@@ -71,4 +69,4 @@ export const PreviewSection = memo(function PreviewSection({
       )}
     </Section>
   );
-});
+}

@@ -10,7 +10,7 @@ import {
 } from "@/lib/transfer";
 import { useServices } from "@/services/context";
 import { showSnack } from "@/ui";
-import { useProgressTask } from "./useProgressTask";
+import { useExclusiveTask } from "./useExclusiveTask";
 
 const DEFAULT_OPTIONS: ExportOptions = { format: "csv", scope: "all" };
 
@@ -27,7 +27,7 @@ export function useExport() {
   /** Empty unless a multi-part export has started. */
   const [parts, setParts] = useState<ExportPart[]>([]);
   const [sharedIndexes, setSharedIndexes] = useState<number[]>([]);
-  const { progress, runTask } = useProgressTask(() =>
+  const { isRunning, runTask } = useExclusiveTask(() =>
     showSnack({ failure: true, message: t("transfer.export.failed") }),
   );
 
@@ -56,7 +56,7 @@ export function useExport() {
     changeOptions,
     parts,
     sharedIndexes,
-    isBusy: progress !== null,
+    isBusy: isRunning,
     sharePart,
   };
 }
