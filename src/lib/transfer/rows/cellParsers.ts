@@ -44,6 +44,15 @@ function defineValueField<Name extends keyof Item>(
   };
 }
 
+/** Not memoized, since timestamps rarely repeat. */
+function createTimestampParser(field: "createdAt" | "updatedAt"): CellParser {
+  return (cell, { item }) => {
+    const timestamp = parseTimestamp(cell);
+    if (timestamp === undefined) return "invalidDate";
+    item[field] = timestamp;
+  };
+}
+
 const parseIdCell: CellParser = (cell, state) => {
   if (!isUuid(cell)) return "unknownValue";
   state.item.id = cell.toLowerCase();
@@ -97,8 +106,8 @@ export const PARSER_FACTORIES: Record<ParsedField, ParserFactory> = {
   tags: createTagsParser,
   lookupSource: () => createLineParser("lookupSource"),
   images: createImagesParser,
-  createdAt: defineValueField("createdAt", parseTimestamp, "invalidDate"),
-  updatedAt: defineValueField("updatedAt", parseTimestamp, "invalidDate"),
+  createdAt: () => createTimestampParser("createdAt"),
+  updatedAt: () => createTimestampParser("updatedAt"),
 };
 
 export const PARSED_FIELDS = Object.keys(PARSER_FACTORIES) as ParsedField[];

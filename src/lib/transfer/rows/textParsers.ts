@@ -48,18 +48,22 @@ export function splitList(cell: string): string[] {
 const MAX_TAG_CANDIDATES = 2 * ITEM_LIMITS.tags;
 
 export function createTagsParser(column: ColumnContext): CellParser {
-  return (cell, { item }) => {
+  const parseTags = memoizeByKey((cell: string) => {
     const cellTags = column.isNativeLayout
       ? splitList(cell)
       : splitTags(cell.normalize("NFC"));
     const validTags = cellTags
       .filter((tag) => tag.length <= ITEM_LIMITS.tag)
       .slice(0, MAX_TAG_CANDIDATES);
-    const tags = distinctTags(item.tags.concat(validTags));
-    item.tags = tags.slice(0, ITEM_LIMITS.tags);
-    if (validTags.length < cellTags.length || tags.length > ITEM_LIMITS.tags) {
-      return "overLimit";
-    }
+    const isComplete = validTags.length === cellTags.length;
+    return { tags: distinctTags(validTags), isComplete };
+  });
+  return (cell, { item }) => {
+    const { tags, isComplete } = parseTags(cell);
+    const allTags =
+      item.tags.length > 0 ? distinctTags([...item.tags, ...tags]) : tags;
+    item.tags = allTags.slice(0, ITEM_LIMITS.tags);
+    if (!isComplete || allTags.length > ITEM_LIMITS.tags) return "overLimit";
   };
 }
 
