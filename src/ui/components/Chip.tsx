@@ -103,6 +103,7 @@ const useStyles = themedStyles(({ colors, tints }) => ({
     minWidth: size.touch,
     maxWidth: "100%",
     justifyContent: "center",
+    paddingVertical: 2,
   },
   pill: {
     minHeight: size.chip,

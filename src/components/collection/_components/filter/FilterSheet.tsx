@@ -59,7 +59,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
       title={t("collection.filter.title")}
       onClose={onClose}
       footer={
-        <Row>
+        <Row wrap>
           <Button
             kind="secondary"
             label={t("collection.filter.clear")}

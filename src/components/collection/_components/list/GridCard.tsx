@@ -29,7 +29,11 @@ export const GridCard = memo(function GridCard({ item }: { item: Item }) {
             <Icon name={TYPE_ICONS[item.type]} size={13} tint={item.type} />
             <ItemPrice item={item} />
           </Row>
-          {item.condition && <ConditionPill condition={item.condition} />}
+          {item.condition && (
+            <Row>
+              <ConditionPill condition={item.condition} />
+            </Row>
+          )}
         </Column>
       </Touchable>
       <View style={[styles.coverOverlay, isSelecting && styles.nonInteractive]}>
@@ -55,7 +59,7 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     boxShadow: shadow,
   },
   body: { flexGrow: 1, overflow: "hidden", borderRadius: radius.card },
-  caption: { alignItems: "flex-start", padding: space.sm },
+  caption: { padding: space.sm },
   // The control sits at the bottom of the cover, because titles are printed at the top.
   coverOverlay: {
     position: "absolute",
