@@ -67,7 +67,7 @@ export class SortedIndex {
     this.snapshotRevision = snapshot.revision;
     // The snapshot is ahead if the newest chunk is unreadable. New edits must still count as later.
     table.revision = Math.max(table.revision, snapshot.revision);
-    table.observers.push({
+    table.addObserver({
       columnNames: ["state", ...definition.sortColumnNames],
       removeRow: (rowIndex) => {
         this.sortedFlags?.fill(0, rowIndex, rowIndex + 1);

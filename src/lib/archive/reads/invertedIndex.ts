@@ -29,6 +29,6 @@ export function createInvertedIndex(
   }
 
   for (let rowIndex = 0; rowIndex < column.length; rowIndex++) addRow(rowIndex);
-  table.observers.push({ columnNames: [columnName], addRow, removeRow });
+  table.addObserver({ columnNames: [columnName], addRow, removeRow });
   return rowsByKey;
 }

@@ -49,7 +49,7 @@ export function createItemReads(table: ItemTable, orders: ItemOrders) {
   const getSubtotals = createLazy(() => {
     const allRows = table.columns.id.map((_, rowIndex) => rowIndex);
     const subtotals = new Subtotals(table, allRows);
-    table.observers.push(subtotals);
+    table.addObserver(subtotals);
     return subtotals;
   });
 

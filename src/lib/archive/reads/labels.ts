@@ -36,7 +36,7 @@ function parseLabels(text: string): Labels | null {
 /** The live rows per tag and per distinct `labels` value. Each index is built on first use. */
 export function createLabelIndexes(table: ItemTable) {
   const labelChanges = { revision: 0 };
-  table.observers.push({
+  table.addObserver({
     columnNames: ["labels"],
     removeRow: () => labelChanges.revision++,
   });

@@ -53,7 +53,7 @@ export function defineProductOrder(table: ItemTable): IndexDefinition {
 export function defineTitleOrder(table: ItemTable, language: Language) {
   const { title, number, category } = table.columns;
   const titleKeys = new Map<number, string>();
-  table.observers.push({
+  table.addObserver({
     columnNames: ["title"],
     removeRow: (rowIndex) => titleKeys.delete(rowIndex),
   });

@@ -42,8 +42,8 @@ export interface DerivedColumns<K extends RecordKind, Derived> {
 }
 
 /** `removeRow` is called before, and `addRow` after, a row changes in any of `columnNames`. */
-interface RowObserver<Row> {
-  columnNames: readonly (keyof Row)[];
+interface RowObserver<ColumnName> {
+  columnNames: readonly ColumnName[];
   removeRow(rowIndex: number): void;
   addRow?(rowIndex: number): void;
 }
@@ -60,12 +60,12 @@ export interface ChunkWrite {
 export class Table<K extends RecordKind, Derived extends object = object> {
   readonly columns: Columns<BaseRow & Derived>;
   readonly unreadableChunks = new Set<number>();
-  readonly observers: RowObserver<BaseRow & Derived>[] = [];
   /** At least the highest revision of any row. */
   revision = 0;
   dirtyCount = 0;
 
   private lastIssuedRevision = 0;
+  private readonly observers: RowObserver<PropertyKey>[] = [];
   private readonly emptyRow: BaseRow & Derived;
   private readonly rowIndexById = new Map<string, number>();
   private readonly recordCache = new Map<number, Records[K] | Tombstone>();
@@ -88,6 +88,10 @@ export class Table<K extends RecordKind, Derived extends object = object> {
     }
     this.columns = joinChunks(chunks, this.emptyRow);
     this.indexRows();
+  }
+
+  addObserver(observer: RowObserver<keyof (BaseRow & Derived)>): void {
+    this.observers.push(observer);
   }
 
   getRowIndex(id: string): number | undefined {
@@ -201,7 +205,9 @@ export class Table<K extends RecordKind, Derived extends object = object> {
     if (row.revision === columns.revision[rowIndex]) return;
 
     const observers = this.observers.filter(({ columnNames }) =>
-      columnNames.some((name) => columns[name][rowIndex] !== row[name]),
+      (columnNames as (keyof typeof row)[]).some(
+        (name) => columns[name][rowIndex] !== row[name],
+      ),
     );
     for (const observer of observers) observer.removeRow(rowIndex);
     setRow(columns, rowIndex, row);

@@ -18,7 +18,7 @@ import {
   type Tables,
 } from "../storage/tables";
 import { flatMapInSlices } from "../timeSlicing";
-import type { Changes, StoredRecord } from "../types";
+import type { Changes, Progress, StoredRecord } from "../types";
 import type { Clock } from "./clock";
 
 const SCHEMAS = {
