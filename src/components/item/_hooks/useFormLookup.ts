@@ -44,13 +44,6 @@ export function useFormLookup(initialCode: string | null) {
       updateValues((values) =>
         applyLookupResult(values, matchedCode, match, language),
       );
-      // Moving the focus would interrupt a user who has started typing.
-      const hasTyped = form
-        .getValues("enteredFields")
-        .some((name) => name !== "code");
-      if (!isIssueMissing() || hasTyped) return;
-      // If the match changed the type, the input mounts in the next render.
-      requestAnimationFrame(() => form.setFocus("issueNumber"));
     },
   );
   const addCover = useEffectEvent(
@@ -74,6 +67,18 @@ export function useFormLookup(initialCode: string | null) {
     if (result.coverUrl) void addCover(result.coverUrl, controller.signal);
     return () => controller.abort();
   }, [code, result]);
+
+  const focusMissingIssue = useEffectEvent(() => {
+    // Moving the focus would interrupt a user who has started typing.
+    const hasTyped = form
+      .getValues("enteredFields")
+      .some((name) => name !== "code");
+    if (isIssueMissing() && !hasTyped) form.setFocus("issueNumber");
+  });
+  // Depends on `type` because a match may change it, which mounts the input one render later.
+  useEffect(() => {
+    if (result && type === "comic") focusMissingIssue();
+  }, [result, type]);
 
   const hasNoMatch = status === "notFound" || status === "unreachable";
   const inference = useMemo(
