@@ -81,6 +81,18 @@ test("a photo made the cover comes first", async ({ page }) => {
   );
 });
 
+test("a swipe shows the next photo without opening it", async ({ page }) => {
+  await openFormWithPhotos(page, Array(2).fill(createJpegFile(30, 40)));
+  await expect(getButton(page, "Photo 2 of 2")).toBeVisible();
+  await saveForm(page);
+  await getButton(page, "Photo 1 of 2").hover({ position: { x: 350, y: 100 } });
+  await page.mouse.down();
+  await page.mouse.move(30, 156, { steps: 10 });
+  await page.mouse.up();
+  await expect(getButton(page, "Photo 2 of 2")).toBeInViewport({ ratio: 0.99 });
+  await expect(getDialog(page, "Photos")).toBeHidden();
+});
+
 test("a full-screen photo zooms on a double tap", async ({
   page,
   viewport,

@@ -7,6 +7,8 @@ export function listSeriesMakers(
   type: ItemType,
   seriesName: string,
 ): string[] {
+  // Avoids building the series index while a blank form opens.
+  if (seriesName === "") return [];
   return archive
     .findSeriesByName(type, seriesName.trim())
     .flatMap(({ maker }) => maker ?? []);

@@ -1,7 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { Pressable } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import {
   Carousel,
@@ -10,14 +9,14 @@ import {
   type CarouselRef,
 } from "react-native-reanimated-carousel";
 import { radius, size, space, themedStyles, useTheme } from "@/theme";
-import { PhotoImage } from "../PhotoImage";
+import { CarouselPage, SWIPE_THRESHOLD } from "./CarouselPage";
 import { PhotoViewer } from "./PhotoViewer";
 
 const DOT_SIZE = 7;
 
 /** Leaves vertical drags to the screen's scroll view. */
 function configurePanGesture(gesture: CarouselPanGesture) {
-  gesture.activeOffsetX([-10, 10]);
+  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
 }
 
 export function PhotoCarousel({ photoIds }: { photoIds: string[] }) {
@@ -54,18 +53,11 @@ export function PhotoCarousel({ photoIds }: { photoIds: string[] }) {
         onConfigurePanGesture={configurePanGesture}
         style={{ width, height }}
         renderItem={({ item: photoId, index }) => (
-          <Pressable
-            role="button"
-            aria-label={t("item.photos.position", {
-              position: index + 1,
-              count,
-            })}
+          <CarouselPage
+            photoId={photoId}
+            label={t("item.photos.position", { position: index + 1, count })}
             onPress={() => setViewerIndex(index)}
-            style={styles.page}
-          >
-            <PhotoImage photoId={photoId} size="thumbnail" blurRadius={24} />
-            <PhotoImage photoId={photoId} size="full" contentFit="contain" />
-          </Pressable>
+          />
         )}
       />
       {count > 1 && (
@@ -92,7 +84,6 @@ export function PhotoCarousel({ photoIds }: { photoIds: string[] }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   frame: { backgroundColor: colors.sunken },
-  page: { flex: 1, overflow: "hidden" },
   dots: {
     position: "absolute",
     bottom: space.md,
