@@ -20,7 +20,7 @@ interface Props {
   onEditRow(rowId: string): void;
 }
 
-/** Uses FlatList, because FlashList 2.0 can exceed React's update depth with these mixed row heights. */
+/** Uses FlatList, because a recycling list would move a focused Issue field to another row. */
 export function ReviewList({ rows, header, onEditRow }: Props) {
   const sources = new Set(rows.flatMap(({ row }) => row.match?.source ?? []));
   return (
