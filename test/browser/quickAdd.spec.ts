@@ -223,6 +223,19 @@ test.describe("Scan to check", () => {
     await expect(getHeading(page, "You own this")).toBeVisible();
   });
 
+  test("Got it moves a wishlist item to the collection", async ({ page }) => {
+    const wishlistItem = {
+      title: "Berserk I",
+      code: MANGA_ISBN,
+      status: "wishlist",
+    };
+    await openAppWithItems(page, [wishlistItem], "/check");
+    await checkTypedCode(page, MANGA_ISBN);
+    await getButton(page, "Got it").click();
+    await getButton(page, "Save").click();
+    await expect(getHeading(page, "You own this")).toBeVisible();
+  });
+
   test("an unknown code is attached to an item found by search", async ({
     page,
   }) => {

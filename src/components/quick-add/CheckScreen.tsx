@@ -1,20 +1,25 @@
+import type { Item } from "@rafta/core/records";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Scanner, type Scan } from "@/components/scanner";
+import { PurchaseSheet } from "@/components/wishlist";
 import { Button, Screen } from "@/ui";
 import { AttachCodeSheet } from "./_components/AttachCodeSheet";
 import { CheckResultPanel } from "./_components/CheckResultPanel";
 import { TypeCodeSheet } from "./_components/TypeCodeSheet";
 
+type OpenSheet =
+  | { name: "typeCode" }
+  | { name: "attach"; code: string }
+  | { name: "purchase"; item: Item };
+
 export function CheckScreen() {
   const { t } = useTranslation();
   /** `id` tells two scans of one code apart, as with two issues of a series. */
   const [check, setCheck] = useState<{ id: string; code: string } | null>(null);
-  const [openSheet, setOpenSheet] = useState<"typeCode" | "attach" | null>(
-    null,
-  );
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const closeSheet = () => setOpenSheet(null);
 
@@ -39,7 +44,7 @@ export function CheckScreen() {
           kind="secondary"
           icon="keypad-outline"
           label={t("scanner.typeCode")}
-          onPress={() => setOpenSheet("typeCode")}
+          onPress={() => setOpenSheet({ name: "typeCode" })}
         />
       }
     >
@@ -54,14 +59,18 @@ export function CheckScreen() {
         <CheckResultPanel
           key={check.id}
           code={check.code}
-          onSearch={() => setOpenSheet("attach")}
+          onSearch={() => setOpenSheet({ name: "attach", code: check.code })}
+          onPurchase={(item) => setOpenSheet({ name: "purchase", item })}
         />
       )}
-      {openSheet === "typeCode" && (
+      {openSheet?.name === "typeCode" && (
         <TypeCodeSheet onSubmit={handleTypedCode} onClose={closeSheet} />
       )}
-      {openSheet === "attach" && check && (
-        <AttachCodeSheet code={check.code} onClose={closeSheet} />
+      {openSheet?.name === "attach" && (
+        <AttachCodeSheet code={openSheet.code} onClose={closeSheet} />
+      )}
+      {openSheet?.name === "purchase" && (
+        <PurchaseSheet item={openSheet.item} onClose={closeSheet} />
       )}
     </Screen>
   );

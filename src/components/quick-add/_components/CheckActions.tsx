@@ -1,9 +1,7 @@
 import type { Status } from "@rafta/core/item";
 import type { Item } from "@rafta/core/records";
 import { router } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { PurchaseSheet } from "@/components/wishlist";
 import { useArchive } from "@/hooks/useArchive";
 import { write } from "@/hooks/write";
 import { Button, Row } from "@/ui";
@@ -15,12 +13,18 @@ interface Props {
   issue: string;
   result: CheckResult;
   onSearch(): void;
+  onPurchase(item: Item): void;
 }
 
-export function CheckActions({ code, issue, result, onSearch }: Props) {
+export function CheckActions({
+  code,
+  issue,
+  result,
+  onSearch,
+  onPurchase,
+}: Props) {
   const { t } = useTranslation();
   const archive = useArchive();
-  const [purchasedItem, setPurchasedItem] = useState<Item | null>(null);
   const { verdict, items, product } = result;
   const [firstItem] = items;
   const isOnWishlist = verdict === "wishlist" || verdict === "probablyWishlist";
@@ -90,7 +94,7 @@ export function CheckActions({ code, issue, result, onSearch }: Props) {
           grow
           compact
           label={t("wishlist.gotIt")}
-          onPress={() => setPurchasedItem(firstItem)}
+          onPress={() => onPurchase(firstItem)}
         />
       )}
       {verdict !== "wishlist" && (
@@ -100,12 +104,6 @@ export function CheckActions({ code, issue, result, onSearch }: Props) {
           kind="secondary"
           label={t("quickAdd.check.addDifferent")}
           onPress={() => openForm("owned")}
-        />
-      )}
-      {purchasedItem && (
-        <PurchaseSheet
-          item={purchasedItem}
-          onClose={() => setPurchasedItem(null)}
         />
       )}
     </Row>

@@ -1,4 +1,5 @@
 import { describeRuns } from "@rafta/core/numbering";
+import type { Item } from "@rafta/core/records";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -43,10 +44,11 @@ function getCaveatKey(
 interface Props {
   code: string;
   onSearch(): void;
+  onPurchase(item: Item): void;
 }
 
 /** Answers from the archive at once, and refines the answer when the lookup returns. */
-export function CheckResultPanel({ code, onSearch }: Props) {
+export function CheckResultPanel({ code, onSearch, onPurchase }: Props) {
   const { t } = useTranslation();
   const locale = useLocale();
   const [defaultType] = useKept(lastItemTypeSlot);
@@ -68,6 +70,7 @@ export function CheckResultPanel({ code, onSearch }: Props) {
       issue={result.hasIssueInput ? issueText.trim() : ""}
       result={result}
       onSearch={onSearch}
+      onPurchase={onPurchase}
     />
   );
 

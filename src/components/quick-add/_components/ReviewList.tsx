@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { memo, type ReactElement } from "react";
 import { FlatList, StyleSheet, View, type ScrollViewProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { SourceCredit } from "@/components/item";
@@ -13,6 +14,27 @@ const KEYBOARD_OFFSET = 128;
 function renderScrollView(props: ScrollViewProps) {
   return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
 }
+
+interface RowProps {
+  plannedRow: PlannedRow;
+  onEdit(rowId: string): void;
+}
+
+function ReviewRow({ plannedRow, onEdit }: RowProps) {
+  return (
+    <View style={styles.row}>
+      <TrayRowCard plannedRow={plannedRow} onEdit={onEdit}>
+        <DuplicateChoice plannedRow={plannedRow} />
+      </TrayRowCard>
+    </View>
+  );
+}
+
+/** Every keystroke rebuilds the plan, so props are compared by value. */
+const MemoizedReviewRow = memo(
+  ReviewRow,
+  (previous, next) => replaceEqualDeep(previous, next) === previous,
+);
 
 interface Props {
   rows: PlannedRow[];
@@ -41,12 +63,8 @@ export function ReviewList({ rows, header, onEditRow }: Props) {
           ))}
         </>
       }
-      renderItem={({ item: plannedRow }) => (
-        <View style={styles.row}>
-          <TrayRowCard plannedRow={plannedRow} onEdit={onEditRow}>
-            <DuplicateChoice plannedRow={plannedRow} />
-          </TrayRowCard>
-        </View>
+      renderItem={({ item }) => (
+        <MemoizedReviewRow plannedRow={item} onEdit={onEditRow} />
       )}
     />
   );
