@@ -34,6 +34,7 @@ interface FakeCamera {
 export const test = base.extend<{ camera: FakeCamera }, { videoPath: string }>({
   permissions: ["camera"],
   videoPath: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
     async ({}, runWorker) => {
       const directory = mkdtempSync(join(tmpdir(), "rafta-camera-"));
       const videoPath = join(directory, "camera.y4m");
