@@ -30,8 +30,7 @@ export async function buildLookupStandIn() {
   await app.register(cors, CORS_OPTIONS);
   app.get("/health", async () => ({ status: "ok" }));
   app.register(lookupRoute, {
-    findCandidates: async (gtin) =>
-      entries.filter((entry) => entry.gtin === gtin),
+    findEntries: async (gtin) => entries.filter((entry) => entry.gtin === gtin),
   });
   return app;
 }

@@ -25,10 +25,13 @@ export function isSeriesCode(code: string, type?: ItemType | null): boolean {
   return !!type && sharedBy(code, type) === "series";
 }
 
+/** Any run of whitespace or control characters other than a single space. */
+const IRREGULAR_WHITESPACE = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
+
 /** One line without control characters that fits an item's field, or null when blank. */
 function normalizeText(text: string | null): string | null {
   if (!text) return null;
-  const line = text.replace(/[\s\p{Cc}]+/gu, " ").trim();
+  const line = text.replace(IRREGULAR_WHITESPACE, " ").trim();
   return (
     line.slice(0, ITEM_LIMITS.line).replace(/[ \ud800-\udbff]+$/, "") || null
   );

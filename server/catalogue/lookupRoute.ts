@@ -2,15 +2,12 @@ import { lookupQuerySchema } from "@rafta/core/lookup";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import { refuse } from "../refusals";
 import { parseEntryKey } from "./entry";
-import { selectLookupResult, type Candidate } from "./match";
-
-interface CatalogueStore {
-  findCandidates: (gtin: number) => Promise<Candidate[]>;
-}
+import { selectLookupResult } from "./match";
+import type { CatalogueStore } from "./store";
 
 export const lookupRoute: FastifyPluginAsyncZod<CatalogueStore> = async (
   app,
-  { findCandidates },
+  { findEntries },
 ) => {
   app.get(
     "/lookup",
@@ -19,7 +16,7 @@ export const lookupRoute: FastifyPluginAsyncZod<CatalogueStore> = async (
       const key = parseEntryKey(query.code);
       const result =
         key &&
-        selectLookupResult(query, key.addOn, await findCandidates(key.gtin));
+        selectLookupResult(query, key.addOn, await findEntries(key.gtin));
       return (
         result ?? refuse(reply, "notFound", "No catalogue entry has this code.")
       );

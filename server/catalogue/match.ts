@@ -2,14 +2,11 @@ import type { LookupQuery, LookupResult } from "@rafta/core/lookup";
 import { isSeriesCode } from "./entry";
 import type { CatalogueEntry } from "./tables";
 
-/** An entry that has the requested GTIN, with any add-on. */
-export type Candidate = Omit<CatalogueEntry, "gtin">;
-
 /** Below 1, so that one misfiled issue does not hide a long series. */
 const MIN_SERIES_AGREEMENT = 0.9;
 
 /** The series of `issues` without any issue's details, or null when they disagree. */
-function findCommonSeries(issues: Candidate[]): Candidate | null {
+function findCommonSeries(issues: CatalogueEntry[]): CatalogueEntry | null {
   // Sources spell a series differently, so only the highest priority counts.
   const priority = Math.max(...issues.map((issue) => issue.priority));
   const preferredIssues = issues.filter((issue) => issue.priority === priority);
@@ -26,26 +23,22 @@ function findCommonSeries(issues: Candidate[]): Candidate | null {
 }
 
 /**
- * The product that has exactly `addOn`, else the series that the GTIN belongs
- * to. A code that every issue carries never matches a single issue.
+ * Of one GTIN's `entries`, the one that has `addOn`, else their common series.
+ * A code that every issue carries never matches a single issue.
  */
 export function selectLookupResult(
   query: LookupQuery,
   addOn: string,
-  candidates: Candidate[],
+  entries: CatalogueEntry[],
 ): LookupResult | null {
-  const isSeriesMatch = (candidate: Candidate) =>
-    candidate.series !== null &&
-    isSeriesCode(query.code, candidate.type ?? query.type);
-  const isIssue = (candidate: Candidate) =>
-    candidate.addOn !== "" ||
-    candidate.type === "comic" ||
-    isSeriesMatch(candidate);
+  const isSeriesMatch = (entry: CatalogueEntry) =>
+    entry.series !== null && isSeriesCode(query.code, entry.type ?? query.type);
+  const isIssue = (entry: CatalogueEntry) =>
+    entry.addOn !== "" || entry.type === "comic" || isSeriesMatch(entry);
 
   const match =
-    candidates.find(
-      (candidate) => candidate.addOn === addOn && !isSeriesMatch(candidate),
-    ) ?? findCommonSeries(candidates.filter(isIssue));
+    entries.find((entry) => entry.addOn === addOn && !isSeriesMatch(entry)) ??
+    findCommonSeries(entries.filter(isIssue));
   return (
     match && {
       code: query.code,

@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { formatEditionLine, setUpCatalogue } from "./harness";
 
 const { server, writeFile, loadFile, loadCsvRows, lookUpCode } =
@@ -59,6 +59,32 @@ describe("GET /lookup", () => {
       title: "Rey",
       type: "figure",
     });
+  });
+
+  it("gives each of several concurrent requests its own result", async () => {
+    await loadCsvRows(BERSERK, formatIssueRow(2));
+    const codes = [
+      "1506711987",
+      COMIC_UPC,
+      "4006381333931",
+      `${COMIC_UPC}00211`,
+    ];
+    const results = await Promise.all(codes.map((code) => lookUpCode(code)));
+    expect(results.map((result) => result?.title)).toEqual([
+      "Berserk Deluxe Vol. 1",
+      "Batman",
+      undefined,
+      "Batman #2",
+    ]);
+  });
+
+  it("recovers after a failed query", async () => {
+    await loadCsvRows(BERSERK);
+    vi.spyOn(server.database.pool, "query").mockRejectedValueOnce(
+      new Error("query failed"),
+    );
+    expect(await lookUpCode("1506711987")).toMatchObject({ error: "failed" });
+    expect(await lookUpCode("1506711987")).toMatchObject({ number: "1" });
   });
 
   it.each(["4006381333931", "9781506711981", "HW-2019", "' or 1=1 --", "\0"])(

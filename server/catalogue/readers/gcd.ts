@@ -1,6 +1,7 @@
 import { mkdtemp, rm, symlink } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
+import { setImmediate } from "node:timers/promises";
 import { readCode } from "@rafta/core/codes";
 import { parseCalendarDate } from "@rafta/core/dates";
 import { composeTitle } from "@rafta/core/item";
@@ -71,10 +72,10 @@ function parseIssue(issue: Issue): ParsedRow {
   });
 }
 
-function* readIssues(
+async function* readIssues(
   database: Database,
   onProgress?: ProgressListener,
-): Generator<ParsedRow[]> {
+): AsyncGenerator<ParsedRow[]> {
   const statement = database.prepare(SELECT_ISSUES);
   const issueCount = Number(
     database.get("select count(*) as count from gcd_issue")?.count,
@@ -87,6 +88,8 @@ function* readIssues(
       onProgress?.(readCount / issueCount);
       yield batch;
       batch = [];
+      // SQLite reads synchronously, which would otherwise block timers and signals.
+      await setImmediate();
     }
   }
   statement.finalize();
