@@ -1,104 +1,115 @@
 export interface Picture {
-  /** RGBA, row by row. */
+  /** RGBA, in row-major order. */
   data: Uint8Array | Uint8ClampedArray;
   width: number;
   height: number;
 }
 
-/** Green stands for brightness: it is a camera's sharpest channel. */
-export const GREEN = 1;
+/** The green channel is used as brightness, because a camera samples it most densely. */
+export const GREEN_OFFSET = 1;
 
-/** Brightness along a line, about one value a pixel. */
-export type Profile = Float32Array;
+/** Brightness along a scan line, with about one value per pixel. */
+export type Profile = readonly number[];
 
 /**
- * The profile of the line through a point, from edge to edge of the picture.
- * Each value sums five pixels along the bars, which evens out noise.
+ * The profile of the line through (`x`, `y`), from edge to edge of `picture`.
+ * Each value is the sum of five pixels along the bars, which reduces noise.
  */
-export function scanLine(
+export function sampleScanLine(
   { data, width, height }: Picture,
   x: number,
   y: number,
   angle: number,
 ): Profile {
-  const columns = { at: x, count: width, stride: 4 };
-  const rows = { at: y, count: height, stride: 4 * width };
+  const xAxis = { origin: x, length: width, stride: 4 };
+  const yAxis = { origin: y, length: height, stride: 4 * width };
   const tangent = Math.tan(angle);
-  const [along, across, slope] =
+  const [major, minor, slope] =
     Math.abs(tangent) <= 1
-      ? [columns, rows, tangent]
-      : [rows, columns, 1 / tangent];
-  const near = across.stride - Math.round(slope) * along.stride;
-  const far = 2 * across.stride - Math.round(2 * slope) * along.stride;
+      ? [xAxis, yAxis, tangent]
+      : [yAxis, xAxis, 1 / tangent];
+  const nearOffset = minor.stride - Math.round(slope) * major.stride;
+  const farOffset = 2 * minor.stride - Math.round(2 * slope) * major.stride;
+  // Includes 0.5, so that truncation rounds to the nearest pixel.
+  const intercept = minor.origin - major.origin * slope + 0.5;
+  const majorEnd = major.length - 2;
+  const minorEnd = minor.length - 2;
 
-  const profile = new Float32Array(along.count);
-  let length = 0;
-  for (let step = 2; step < along.count - 2; step++) {
-    const offset = Math.round(across.at + (step - along.at) * slope);
-    if (offset < 2 || offset >= across.count - 2) continue;
-    const at = step * along.stride + offset * across.stride + GREEN;
-    profile[length++] =
-      data[at - far]! +
-      data[at - near]! +
-      data[at]! +
-      data[at + near]! +
-      data[at + far]!;
+  const profile: number[] = [];
+  let sampleCount = 0;
+  for (let majorIndex = 2; majorIndex < majorEnd; majorIndex++) {
+    const minorIndex = (intercept + majorIndex * slope) | 0;
+    if (minorIndex < 2 || minorIndex >= minorEnd) continue;
+    const index =
+      majorIndex * major.stride + minorIndex * minor.stride + GREEN_OFFSET;
+    profile[sampleCount++] =
+      data[index - farOffset]! +
+      data[index - nearOffset]! +
+      data[index]! +
+      data[index + nearOffset]! +
+      data[index + farOffset]!;
   }
-  return profile.subarray(0, length);
+  return profile;
 }
 
 interface Space {
-  from: number;
-  to: number;
+  start: number;
+  end: number;
 }
 
-/** A change of less than this share of a line's contrast is noise, not a bar. */
-const FAINTEST_BAR = 0.12;
+/** A change below this fraction of the profile's range is noise, not a bar. */
+const MIN_BAR_CONTRAST = 0.12;
 
-/** The light stretches of a profile, by local extremes so that a shadow hides none. */
-export function findSpaces(profile: Profile): Space[] {
-  let darkest = Infinity;
-  let lightest = 0;
-  for (let at = 0; at < profile.length; at++) {
-    const value = profile[at]!;
-    if (value < darkest) darkest = value;
-    if (value > lightest) lightest = value;
-  }
-  const threshold = (lightest - darkest) * FAINTEST_BAR;
+/** The position between a local minimum and maximum at which the profile crosses their mean. */
+function findEdge(
+  profile: Profile,
+  minIndex: number,
+  maxIndex: number,
+): number {
+  const threshold = (profile[minIndex]! + profile[maxIndex]!) / 2;
+  const step = Math.sign(maxIndex - minIndex);
+  let index = minIndex;
+  while (profile[index + step]! < threshold) index += step;
+  const rise = profile[index + step]! - profile[index]!;
+  return index + (step * (threshold - profile[index]!)) / rise;
+}
 
-  // Peaks and troughs by turns, a peak first.
-  const extremes: number[] = [];
-  let extreme = 0;
+/** The indexes of alternating local maxima and minima, starting with a maximum. */
+function findExtrema(profile: Profile): number[] {
+  const threshold =
+    (Math.max(...profile) - Math.min(...profile)) * MIN_BAR_CONTRAST;
+  const extrema: number[] = [];
+  let extremumIndex = 0;
   let sign = 1;
-  for (let at = 1; at < profile.length; at++) {
-    const change = (profile[at]! - profile[extreme]!) * sign;
+  for (let index = 1; index < profile.length; index++) {
+    const change = (profile[index]! - profile[extremumIndex]!) * sign;
     if (change < -threshold) {
-      extremes.push(extreme);
+      extrema.push(extremumIndex);
       sign = -sign;
-      extreme = at;
-    } else if (change > 0) extreme = at;
+      extremumIndex = index;
+    } else if (change > 0) {
+      extremumIndex = index;
+    }
   }
-  extremes.push(extreme);
+  extrema.push(extremumIndex);
+  return extrema;
+}
 
+/** The bright intervals of `profile`. Local extrema are used so that a shadow hides none. */
+export function findSpaces(profile: Profile): Space[] {
+  const extrema = findExtrema(profile);
   const spaces: Space[] = [];
-  for (let index = 0; index < extremes.length; index += 2) {
-    const peak = extremes[index]!;
-    const before = extremes[index - 1];
-    const after = extremes[index + 1];
+  for (let index = 0; index < extrema.length; index += 2) {
+    const maxIndex = extrema[index]!;
+    const before = extrema[index - 1];
+    const after = extrema[index + 1];
     spaces.push({
-      from: before === undefined ? 0 : edge(profile, before, peak),
-      to: after === undefined ? profile.length : edge(profile, after, peak),
+      start: before === undefined ? 0 : findEdge(profile, before, maxIndex),
+      end:
+        after === undefined
+          ? profile.length
+          : findEdge(profile, after, maxIndex),
     });
   }
   return spaces;
-}
-
-/** Where the profile is half way up from a trough to the peak beside it. */
-function edge(profile: Profile, trough: number, peak: number): number {
-  const half = (profile[trough]! + profile[peak]!) / 2;
-  const step = Math.sign(peak - trough);
-  let at = trough;
-  while (profile[at + step]! < half) at += step;
-  const rise = profile[at + step]! - profile[at]!;
-  return at + (step * (half - profile[at]!)) / rise;
 }
