@@ -1,5 +1,5 @@
 import type { ItemType } from "@rafta/core/item";
-import { useCallback } from "react";
+import { useCallback, useDeferredValue } from "react";
 import { useArchiveRead } from "@/hooks/useArchive";
 import type { Archive, SuggestedField } from "@/lib/archive/types";
 
@@ -11,13 +11,16 @@ export function useUsedValues(
   text: string,
   type?: ItemType,
 ): string[] {
-  const typed = text.trim();
+  // Null in the first render, so that a form appears before the archive builds its index.
+  const typed = useDeferredValue<string | null>(text.trim(), null);
   return useArchiveRead(
     useCallback(
       (archive: Archive) =>
-        archive
-          .listUsedValues(field, { typed, type, limit: SUGGESTION_LIMIT })
-          .map(({ value }) => value),
+        typed === null
+          ? []
+          : archive
+              .listUsedValues(field, { typed, type, limit: SUGGESTION_LIMIT })
+              .map(({ value }) => value),
       [field, typed, type],
     ),
   );
