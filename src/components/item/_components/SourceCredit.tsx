@@ -1,7 +1,9 @@
 import { SOURCE_CREDITS } from "@rafta/core/lookup";
 import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/ui";
+import { StyleSheet } from "react-native";
+import { size } from "@/theme";
+import { Text, Touchable } from "@/ui";
 
 /** Links to the catalogue named by `source`. Renders nothing if it needs no credit. */
 export function SourceCredit({ source }: { source: string | null }) {
@@ -9,16 +11,22 @@ export function SourceCredit({ source }: { source: string | null }) {
   const credit = source === null ? undefined : SOURCE_CREDITS[source];
   if (!credit?.url) return null;
   return (
-    <Button
-      compact
-      kind="quiet"
+    <Touchable
       role="link"
-      icon="open-outline"
-      label={t("item.lookup.credit", {
-        name: credit.name,
-        licence: credit.licence,
-      })}
       onPress={() => void openBrowserAsync(credit.url)}
-    />
+      style={styles.link}
+    >
+      <Text variant="caption" color="muted" style={styles.label}>
+        {t("item.lookup.credit", {
+          name: credit.name,
+          licence: credit.licence,
+        })}
+      </Text>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { minHeight: size.touch, justifyContent: "center" },
+  label: { textDecorationLine: "underline" },
+});
