@@ -12,6 +12,7 @@ describe("the proposed mapping", () => {
     ["Card #", "045", "cardNumber"],
     ["Value (TL)", "5", "currentValue"],
     ["Değer（TL）", "5", "currentValue"],
+    ["Price (total)", "30", null],
     ["Durum", "Çok iyi", "condition"],
     ["Durum", "Alınacak", "status"],
     ["Tür", "Figür", "type"],

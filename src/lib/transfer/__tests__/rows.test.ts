@@ -92,6 +92,15 @@ it.each([
   expect((await importRow({ [field]: value })).item[field]).toBe(expected);
 });
 
+it.each([
+  ["Name,Owned\nA,\nB,x\n", "wishlist"],
+  ["Name,Owned\nA,\nB,no\n", "owned"],
+  ["Name,Status\nA,\nB,owned\n", "owned"],
+])("reads the blank status in %j as %s", async (csv, expected) => {
+  const { items } = await importIntoEmptyArchive(csv, { type: "comic" });
+  expect(items[0].status).toBe(expected);
+});
+
 it("keeps a price in a second currency in the notes", async () => {
   const { item } = await importRow({
     purchasePrice: "₺500",

@@ -2,6 +2,7 @@ import type { Status } from "@rafta/core/item";
 import { currencyOfSign } from "@rafta/core/money";
 import { fold } from "@rafta/core/text";
 import { createLazy } from "@/lib/archive/reads/memoize";
+import { isPriceField } from "../fileFormat";
 import {
   BOOLEAN_SYNONYMS,
   CONDITION_SYNONYMS,
@@ -93,7 +94,12 @@ function splitHeader(header: string) {
 export function findHeaderMatches(header: string): SynonymMatch<Field>[] {
   const exactMatches = findFieldMatches(header);
   if (exactMatches.length > 0) return exactMatches;
-  return findFieldMatches(splitHeader(header).name).map(({ key, rank }) => ({
+  const { name, currency } = splitHeader(header);
+  // A qualifier other than a currency can change what a price means: "Price (total)".
+  const matches = findFieldMatches(name).filter(
+    ({ key }) => currency || !isPriceField(key),
+  );
+  return matches.map(({ key, rank }) => ({
     key,
     rank: rank + QUALIFIER_PENALTY,
   }));

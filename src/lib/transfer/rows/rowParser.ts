@@ -18,6 +18,7 @@ import { isTotalLabel, parseItemType } from "../mapping/vocabulary";
 import type { Row, Table } from "../table/types";
 import { PARSED_FIELDS, PARSER_FACTORIES } from "./cellParsers";
 import { groupColumnsByField, groupColumnsForType } from "./columnsByField";
+import { getDefaultStatus } from "./defaultStatus";
 import {
   formatNoteLine,
   normalizeItemNumber,
@@ -169,6 +170,7 @@ function createInvalidRow(
 export function createRowParser(options: RowParserOptions) {
   const { table, mapping, language } = options;
   const typeColumnIndexes = groupColumnsByField(mapping).get("type");
+  const defaultStatus = getDefaultStatus(table, mapping);
   const lastRow = table.rows.at(-1);
   const getItemType = memoizeByKey(parseItemType);
   const getTypeColumns = memoizeByKey((type: ItemType) =>
@@ -205,6 +207,7 @@ export function createRowParser(options: RowParserOptions) {
       return createInvalidRow(row, title.value, "invalidType", typeCell);
 
     const state = createRowState(type, mapping.defaultCurrency, createdAt);
+    state.item.status = defaultStatus;
     const warnings = parseCells(row, getTypeColumns(type).parsers, state);
     const { item, missingPhotoCount } = state;
     item.currency = state.currency ?? item.currency;
