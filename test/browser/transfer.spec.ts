@@ -243,3 +243,17 @@ test("an empty archive has nothing to export", async ({ page }) => {
   await expect(getText(page, "Nothing to export yet")).toBeVisible();
   await expectAccessible(page);
 });
+
+test.describe("in Turkey", () => {
+  test.use({ locale: "tr-TR" });
+
+  test("a CSV export has semicolons and decimal commas", async ({ page }) => {
+    await openAppWithItems(
+      page,
+      [{ title: "Zagor", purchasePrice: "85.50" }],
+      "/export",
+    );
+    const { text } = await downloadExport(page, "Dosyayı dışa aktar");
+    expect(text).toContain(";85,50;");
+  });
+});

@@ -14,9 +14,9 @@ const NUMBER_OR_DATE = new RegExp(
 /** The only numbers that Excel saves unchanged: no leading zero, at most 11 digits. */
 const SHORT_INTEGER = /^(0|[1-9]\d{0,10})$/;
 
-/** In locales whose list separator is ";", Excel starts a new cell after each of these characters. */
-const INNER_FORMULA = /([;\t\r\n])(?='*[ "]*[=+\-@])/g;
-const ESCAPED_INNER_FORMULA = /([;\t\r\n])'(?='*[ "]*[=+\-@])/g;
+/** A spreadsheet that expects another delimiter starts a new cell after one of these characters. */
+const INNER_FORMULA = /([,;\t\r\n])(?='*[ "]*[=+\-@])/g;
+const ESCAPED_INNER_FORMULA = /([,;\t\r\n])'(?='*[ "]*[=+\-@])/g;
 
 const STRING_FORMULA = /^="([^"]*)"$/;
 

@@ -1,3 +1,4 @@
+import { useLocales } from "expo-localization";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "@/hooks/useAccount";
@@ -23,6 +24,7 @@ export function useExport() {
   const archive = useArchive();
   const { documents } = useServices();
   const userId = useAccount().account?.id ?? null;
+  const decimalMark = useLocales()[0].decimalSeparator === "," ? "," : ".";
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   /** Empty unless a multi-part export has started. */
   const [parts, setParts] = useState<ExportPart[]>([]);
@@ -43,7 +45,7 @@ export function useExport() {
         parts.length > 0 ? parts : await planExport(archive, options);
       const part = allParts[partIndex];
       if (!part) return;
-      const file = await serializePart(archive, part, userId);
+      const file = await serializePart(archive, part, userId, decimalMark);
       await documents.share(file);
       if (allParts.length === 1) return;
       setParts(allParts);

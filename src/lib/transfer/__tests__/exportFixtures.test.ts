@@ -18,6 +18,20 @@ function simulateExcelSave({ delimiter, decimalMark, formatDate, booleans }) {
   return Papa.unparse(rows, { delimiter });
 }
 
+/** Excel splits lines at its own `delimiter` only, and pads rows to one width. */
+function simulateMismatchedExcelSave(fileName, delimiter) {
+  const lines = readFixture(`exports/${fileName}`)
+    .toString()
+    .trim()
+    .split(/\r?\n/);
+  const rows = lines.map((line) => line.split(delimiter));
+  const length = Math.max(...rows.map((cells) => cells.length));
+  return Papa.unparse(
+    rows.map((cells) => Array.from({ length }, (_, index) => cells[index])),
+    { delimiter },
+  );
+}
+
 const RESAVED_FILES = {
   "English Excel": simulateExcelSave({
     delimiter: ",",
@@ -31,11 +45,10 @@ const RESAVED_FILES = {
     formatDate: (year, month, day) => `${+day}.${month}.${year}`,
     booleans: { true: "DOĞRU", false: "YANLIŞ" },
   }),
-  "an Excel that splits lines at semicolons only": Papa.unparse(
-    CSV.slice(1)
-      .split(/\r?\n/)
-      .map((line) => Object.assign(["", "", ""], line.split(";"))),
-    { delimiter: ";" },
+  "Turkish Excel, from commas": simulateMismatchedExcelSave("v1.csv", ";"),
+  "English Excel, from semicolons": simulateMismatchedExcelSave(
+    "v1-semicolons.csv",
+    ",",
   ),
   "an editor that indents JSON and writes prices as numbers": JSON.stringify(
     JSON.parse(readFixture("exports/v1.json").toString()),
@@ -44,7 +57,7 @@ const RESAVED_FILES = {
   ),
 };
 
-it.each(["v1.csv", "v1.json"])(
+it.each(["v1.csv", "v1-semicolons.csv", "v1.json"])(
   "imports the committed export %s",
   async (fileName) => {
     const { items } = await importIntoEmptyArchive(

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { blankItem, STATUSES, type ItemType } from "@rafta/core/item";
+import type { DecimalMark } from "@rafta/core/money";
 import { itemSchema, type Item } from "@rafta/core/records";
 import { openArchive } from "@/lib/archive";
 import { memoryStorage } from "../../../../test/standIns/memoryStorage";
@@ -85,8 +86,12 @@ export async function createTestDevice(items: Partial<Item>[] = []) {
     );
   }
 
-  async function exportText(format: ExportOptions["format"]) {
-    return (await exportFiles(format))[0]!.text;
+  async function exportText(
+    format: ExportOptions["format"],
+    decimalMark?: DecimalMark,
+  ) {
+    const [part] = await planExport(archive, { format, scope: "all" });
+    return (await serializePart(archive, part!, null, decimalMark)).text;
   }
 
   /** Live items, oldest first. Throws if one violates the item schema. */

@@ -1,11 +1,12 @@
 import { STATUSES } from "@rafta/core/item";
+import type { DecimalMark } from "@rafta/core/money";
 import type { Item } from "@rafta/core/records";
 import { lightFormat } from "date-fns/lightFormat";
 import type { Archive } from "@/lib/archive";
 import { flatMapInSlices } from "@/lib/archive/timeSlicing";
 import { FILE_LIMITS, type FileFormat } from "../fileFormat";
 import { formatPhotoReference } from "../photoReferences";
-import { SERIALIZERS } from "./serializers";
+import { createCsvSerializer, JSON_SERIALIZER } from "./serializers";
 
 export const EXPORT_SCOPES = ["all", ...STATUSES] as const;
 type ExportScope = (typeof EXPORT_SCOPES)[number];
@@ -80,8 +81,12 @@ export async function serializePart(
   archive: Archive,
   part: ExportPart,
   userId: string | null,
+  csvDecimalMark: DecimalMark = ".",
 ) {
-  const { mimeType, formatEntry, formatFile } = SERIALIZERS[part.format];
+  const { mimeType, formatEntry, formatFile } =
+    part.format === "csv"
+      ? createCsvSerializer(csvDecimalMark)
+      : JSON_SERIALIZER;
   const lines = await flatMapInSlices(part.items, (item) =>
     formatEntry({
       ...item,

@@ -1,11 +1,7 @@
+import type { DecimalMark } from "@rafta/core/money";
 import type { Item } from "@rafta/core/records";
 import Papa from "papaparse";
-import {
-  isPriceField,
-  JSON_VERSION,
-  LIST_SEPARATOR,
-  type FileFormat,
-} from "../fileFormat";
+import { isPriceField, JSON_VERSION, LIST_SEPARATOR } from "../fileFormat";
 import { escapeCell } from "../spreadsheetEscape";
 
 /** An item as both formats write it. */
@@ -54,14 +50,18 @@ const COLUMNS: Exclude<keyof ExportEntry, "edits">[] = [
 const BYTE_ORDER_MARK = "\ufeff";
 const FULL_DATE = /^\d{4}-\d\d-\d\d$/;
 
-function formatCsvCell(entry: ExportEntry, column: (typeof COLUMNS)[number]) {
+function formatCsvCell(
+  entry: ExportEntry,
+  column: (typeof COLUMNS)[number],
+  decimalMark: DecimalMark,
+) {
   const value = entry[column];
   if (Array.isArray(value)) return escapeCell(value.join(LIST_SEPARATOR));
   if (typeof value !== "string") return value;
   // Left unescaped so that a spreadsheet can sum prices and sort dates.
-  const isNumberOrDate =
-    isPriceField(column) || (column === "releaseDate" && FULL_DATE.test(value));
-  return isNumberOrDate ? value : escapeCell(value);
+  if (isPriceField(column)) return value.replace(".", decimalMark);
+  if (column === "releaseDate" && FULL_DATE.test(value)) return value;
+  return escapeCell(value);
 }
 
 interface Serializer {
@@ -70,18 +70,25 @@ interface Serializer {
   formatFile(lines: string[]): string;
 }
 
-export const SERIALIZERS: Record<FileFormat, Serializer> = {
-  csv: {
+export function createCsvSerializer(decimalMark: DecimalMark): Serializer {
+  // In regions with a decimal comma, Excel splits a CSV at semicolons only.
+  const delimiter = decimalMark === "," ? ";" : ",";
+  return {
     mimeType: "text/csv",
-    formatEntry: (entry) =>
-      Papa.unparse([COLUMNS.map((column) => formatCsvCell(entry, column))]),
+    formatEntry(entry) {
+      const cells = COLUMNS.map((column) =>
+        formatCsvCell(entry, column, decimalMark),
+      );
+      return Papa.unparse([cells], { delimiter });
+    },
     formatFile: (lines) =>
-      `${BYTE_ORDER_MARK}${COLUMNS.join(",")}\r\n${lines.join("\r\n")}\r\n`,
-  },
-  json: {
-    mimeType: "application/json",
-    formatEntry: (entry) => JSON.stringify(entry, COLUMNS),
-    formatFile: (lines) =>
-      `{"version":${JSON_VERSION},"items":[\n${lines.join(",\n")}\n]}\n`,
-  },
+      `${BYTE_ORDER_MARK}${COLUMNS.join(delimiter)}\r\n${lines.join("\r\n")}\r\n`,
+  };
+}
+
+export const JSON_SERIALIZER: Serializer = {
+  mimeType: "application/json",
+  formatEntry: (entry) => JSON.stringify(entry, COLUMNS),
+  formatFile: (lines) =>
+    `{"version":${JSON_VERSION},"items":[\n${lines.join(",\n")}\n]}\n`,
 };

@@ -69,17 +69,18 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
 }
 
 /**
- * In locales whose list separator is ";", Excel loads each line of a
- * comma-separated file as one cell and quotes it on saving. Returns the
- * original lines, or `text` if it is not valid semicolon-separated CSV.
+ * When Excel's `listSeparator` is not the file's delimiter, it loads a whole
+ * line as one cell and quotes it on saving. Returns the original lines, or
+ * `text` if it is not valid CSV under `listSeparator`.
  */
-export function unwrapExcelLines(text: string): string {
+export function unwrapExcelLines(text: string, listSeparator: string): string {
   const { data, errors } = Papa.parse<string[]>(text, {
-    delimiter: ";",
+    delimiter: listSeparator,
     newline: NEWLINE,
   });
   if (errors.length > 0) return text;
   return data
-    .map((cells) => cells.slice(0, cells.findLastIndex(Boolean) + 1).join(";"))
+    .map((cells) => cells.slice(0, cells.findLastIndex(Boolean) + 1))
+    .map((cells) => cells.join(listSeparator))
     .join(NEWLINE);
 }

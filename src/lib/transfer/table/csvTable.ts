@@ -16,21 +16,30 @@ const SEPARATOR_DIRECTIVE = /^"?sep=."?[,;\t]*\n/i;
 /** Parsing stops here: a file with this many rows is over the limit wherever its header is. */
 const PARSE_ROW_LIMIT = FILE_LIMITS.rows + HEADER_SEARCH_LIMITS.rows + 1;
 
-function isWrappedByExcel(result: CsvParseResult, headerRow: CsvRow): boolean {
+function getOtherDelimiter(delimiter: string): string {
+  return delimiter === "," ? ";" : ",";
+}
+
+function isWrappedByExcel(
+  result: CsvParseResult,
+  delimiter: string,
+  headerRow: CsvRow,
+): boolean {
   const columnCount = headerRow.cells.length;
   const isWholeLineInOneCell = ({ cells: [first = ""], cellCount }: CsvRow) =>
-    cellCount === 1 && first.split(",").length >= columnCount;
+    cellCount === 1 && first.split(delimiter).length >= columnCount;
   return (
     result.malformedRowNumber !== undefined ||
-    headerRow.cells.at(-1)?.endsWith(";") ||
+    headerRow.cells.at(-1)?.endsWith(getOtherDelimiter(delimiter)) ||
     (columnCount > 2 && result.rows.some(isWholeLineInOneCell))
   );
 }
 
 function parseAllRows(text: string, delimiter: string, headerRow: CsvRow) {
   let result = parseCsvRows(text, delimiter, PARSE_ROW_LIMIT);
-  if (delimiter === "," && isWrappedByExcel(result, headerRow)) {
-    result = parseCsvRows(unwrapExcelLines(text), delimiter, PARSE_ROW_LIMIT);
+  if (isWrappedByExcel(result, delimiter, headerRow)) {
+    const unwrappedText = unwrapExcelLines(text, getOtherDelimiter(delimiter));
+    result = parseCsvRows(unwrappedText, delimiter, PARSE_ROW_LIMIT);
   }
   const { rows, malformedRowNumber } = result;
   if (malformedRowNumber) {
@@ -53,7 +62,7 @@ function markExtraCells(rows: readonly CsvRow[], headerRow: CsvRow) {
 /** Hand-typed rows often omit trailing cells, but a file in which only the last row does is truncated. */
 function markTruncatedRow(rows: readonly CsvRow[], headerRow: CsvRow) {
   const shortRow = rows.find((row) => row.cellCount < headerRow.cellCount);
-  if (shortRow && shortRow === rows.at(-1)) {
+  if (rows.length > 1 && shortRow && shortRow === rows.at(-1)) {
     shortRow.lengthMismatch = "missingCells";
   }
 }
