@@ -10,17 +10,16 @@ import {
 import type { FastifyRequest } from "fastify";
 import type { Subject } from "../context";
 import { attemptLimit } from "./attempts";
+import { createAccountCleanup } from "./cleanup";
 import { createMembership } from "./membership";
 import { removeExpired } from "./removeExpired";
 import type { AccountServices } from "./services";
 import { createSessions } from "./sessions";
 
-type CleanUp = (accountId: string) => Promise<void>;
-
 export function createAccounts(services: AccountServices) {
   const sessions = createSessions(services);
   const membership = createMembership(services, sessions.begin);
-  const cleanUps: CleanUp[] = [];
+  const cleanup = createAccountCleanup(services.db);
   const callers = attemptLimit(services, {
     name: "caller",
     max: services.settings.ACCOUNT_ATTEMPTS_PER_HOUR,
@@ -40,6 +39,11 @@ export function createAccounts(services: AccountServices) {
       name: "expired sign-ins",
       everyMs: 3_600_000,
       run: () => removeExpired(services),
+    });
+    schedule({
+      name: "account cleanup",
+      everyMs: 3_600_000,
+      run: cleanup.retryPendingCleanups,
     });
 
     app.addHook("onRequest", async (_request, reply) => {
@@ -85,13 +89,16 @@ export function createAccounts(services: AccountServices) {
       "/account",
       { onRequest: requireAccount, schema: { body: deletionSchema } },
       async ({ accountId, body, log }, reply) => {
-        await membership.leave(accountId, body.password);
-        for (const cleanUp of cleanUps) {
-          // The account is gone whatever happens here, and the reply must say so.
-          await cleanUp(accountId).catch((err: unknown) =>
-            log.error({ accountId, err }, "a deleted account left files"),
+        await membership.deleteAccount(accountId, body.password);
+        // The deletion is committed, so the response is 204 even if the cleanup fails.
+        await cleanup
+          .runCleanup(accountId)
+          .catch((err: unknown) =>
+            log.error(
+              { accountId, err },
+              "account cleanup failed and will be retried",
+            ),
           );
-        }
         return reply.code(204).send();
       },
     );
@@ -100,8 +107,6 @@ export function createAccounts(services: AccountServices) {
   return {
     routes,
     requireAccount,
-    onDeleted(cleanUp: CleanUp) {
-      cleanUps.push(cleanUp);
-    },
+    onDeleted: cleanup.addHandler,
   };
 }

@@ -13,7 +13,7 @@ import { LETTERS } from "./letters";
 import { hashPassword, isPassword } from "./passwords";
 import type { AccountServices } from "./services";
 import { signedOut, type createSessions } from "./sessions";
-import { accounts, sessions } from "./tables";
+import { accounts, pendingCleanups, sessions } from "./tables";
 
 const wrongPassword = () =>
   new Refusal("wrongPassword", "The email address or the password is wrong.");
@@ -110,12 +110,18 @@ export function createMembership(
       });
     },
 
-    async leave(accountId: string, password: string) {
-      const isTheAccount = eq(accounts.id, accountId);
-      const [account] = await db.select().from(accounts).where(isTheAccount);
+    async deleteAccount(accountId: string, password: string) {
+      const hasAccountId = eq(accounts.id, accountId);
+      const [account] = await db.select().from(accounts).where(hasAccountId);
       if (!account) throw signedOut();
       await prove({ email: account.email, password });
-      await db.delete(accounts).where(isTheAccount);
+      await db.transaction(async (tx) => {
+        await tx.delete(accounts).where(hasAccountId);
+        await tx
+          .insert(pendingCleanups)
+          .values({ accountId })
+          .onConflictDoNothing();
+      });
     },
   };
 }

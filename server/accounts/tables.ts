@@ -20,6 +20,11 @@ export const accounts = pgTable("accounts", {
   createdAt: moment("created_at").defaultNow(),
 });
 
+/** Deleted accounts whose files may still exist. A row is written with the deletion, so it survives a crash. */
+export const pendingCleanups = pgTable("pending_cleanups", {
+  accountId: uuid("account_id").primaryKey(),
+});
+
 /** One row for each signed-in device. */
 export const sessions = pgTable(
   "sessions",

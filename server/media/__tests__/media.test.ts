@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { readdir, writeFile } from "node:fs/promises";
+import { readdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { afterAll, beforeEach, expect, test, vi } from "vitest";
 import {
@@ -95,10 +95,25 @@ test("a full disk is reported as diskFull and leaves no partial file", async () 
   expect(await readdir(directory)).toEqual([]);
 });
 
-test("deleting the account removes its photo directory", async () => {
+async function hasPhotoDirectory() {
+  return (await readdir(server.settings.MEDIA_DIR)).includes(user.account.id);
+}
+
+test("the cleanup job removes the photos that an interrupted account deletion left", async () => {
   await uploadPhoto(KB);
-  expect(await readdir(server.settings.MEDIA_DIR)).toContain(user.account.id);
+  vi.mocked(rm).mockRejectedValueOnce(new Error("Interrupted."));
   await sendRequest("DELETE", "/account", { password: user.password });
-  const directoryNames = await readdir(server.settings.MEDIA_DIR);
-  expect(directoryNames).not.toContain(user.account.id);
+  expect(await hasPhotoDirectory()).toBe(true);
+  await server.runJob("account cleanup");
+  expect(await hasPhotoDirectory()).toBe(false);
+});
+
+test("a server on an empty database removes no photos", async () => {
+  await uploadPhoto(KB);
+  const { MEDIA_DIR } = server.settings;
+  const otherServer = await startTestServer({ settings: { MEDIA_DIR } });
+  await otherServer.runJob("account cleanup");
+  await otherServer.runJob("purge");
+  await otherServer.close();
+  expect(await readdir(join(MEDIA_DIR, user.account.id))).toHaveLength(1);
 });

@@ -1,0 +1,3 @@
+CREATE TABLE "pending_cleanups" (
+	"account_id" uuid PRIMARY KEY NOT NULL
+);
