@@ -25,7 +25,7 @@ function AccountTile() {
       href="/account"
       icon="person-outline"
       label={t("account.title")}
-      detail={syncDetail ? `${accountDetail}\n${syncDetail}` : accountDetail}
+      detail={syncDetail ? `${syncDetail}\n${accountDetail}` : accountDetail}
     />
   );
 }
