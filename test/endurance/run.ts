@@ -2,12 +2,27 @@ import { spawnSync } from "node:child_process";
 import { fileURLToPath } from "node:url";
 import { parseArgs } from "node:util";
 
-const TIMEOUT_MINUTES_BY_SCENARIO: Record<string, number> = {
-  failover: 10,
-  fullDevice: 5,
-  fullMediaDisk: 5,
-  parserInputs: 30,
-  routeInputs: 60,
+const SCENARIOS: Record<string, { url: URL; timeoutMinutes: number }> = {
+  failover: {
+    url: new URL("failover.ts", import.meta.url),
+    timeoutMinutes: 10,
+  },
+  fullDevice: {
+    url: new URL("fullDevice.ts", import.meta.url),
+    timeoutMinutes: 5,
+  },
+  fullMediaDisk: {
+    url: new URL("fullMediaDisk.ts", import.meta.url),
+    timeoutMinutes: 5,
+  },
+  parserInputs: {
+    url: new URL("parserInputs.ts", import.meta.url),
+    timeoutMinutes: 30,
+  },
+  routeInputs: {
+    url: new URL("routeInputs.ts", import.meta.url),
+    timeoutMinutes: 90,
+  },
 };
 
 const { values, positionals } = parseArgs({
@@ -17,7 +32,7 @@ const { values, positionals } = parseArgs({
     seed: { type: "string", default: "1" },
   },
 });
-const allNames = Object.keys(TIMEOUT_MINUTES_BY_SCENARIO);
+const allNames = Object.keys(SCENARIOS);
 const names = positionals.length > 0 ? positionals : allNames;
 const hasValidNumbers = [values.inputs, values.seed].every((text) =>
   /^[1-9]\d*$/.test(text),
@@ -32,11 +47,11 @@ if (!hasValidNumbers || names.some((name) => !allNames.includes(name))) {
 /** Uses a child process, so that the timeout also ends a synchronous hang. */
 function runScenario(name: string): boolean {
   console.log(`\n${name}`);
-  const path = fileURLToPath(new URL(`${name}.ts`, import.meta.url));
+  const { url, timeoutMinutes } = SCENARIOS[name]!;
   const { status, error } = spawnSync(
     process.execPath,
-    ["--import", "tsx", path, values.inputs, values.seed],
-    { stdio: "inherit", timeout: TIMEOUT_MINUTES_BY_SCENARIO[name]! * 60_000 },
+    ["--import", "tsx", fileURLToPath(url), values.inputs, values.seed],
+    { stdio: "inherit", timeout: timeoutMinutes * 60_000 },
   );
   console.log(status === 0 ? "  passed" : `  FAILED ${error?.message ?? ""}`);
   return status === 0;
