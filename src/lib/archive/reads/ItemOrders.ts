@@ -21,6 +21,12 @@ interface TitleOrder {
   getTitleKey(rowIndex: number): string;
 }
 
+function moveRangeToFront(rows: Uint32Array, start: number, end: number) {
+  const range = rows.slice(start, end);
+  rows.set(rows.slice(0, start), range.length);
+  rows.set(range);
+}
+
 /** The live items in each sort order, and by product key. */
 export class ItemOrders {
   private readonly indexes: Record<Sort["by"] | "product", SortedIndex>;
@@ -61,25 +67,24 @@ export class ItemOrders {
     this.indexes.title = this.titleOrders[language].index;
   }
 
-  getSortedRows({ by, descending }: Sort, homeCurrency?: string): number[] {
-    const rows = this.indexes[by].getRows();
+  getSortedRows({ by, descending }: Sort, homeCurrency?: string): Uint32Array {
+    const rows = this.indexes[by].getRows().slice();
     const homeSection = homeCurrency && encodeCurrency(homeCurrency);
-    const sections: number[][] = [];
     for (let start = 0; start < rows.length;) {
       const section = getSection(this.table, by, rows[start]!);
       const isInSection = (rowIndex: number) =>
         getSection(this.table, by, rowIndex) === section;
       const end = findPartitionPoint(rows, isInSection, start + 1);
-      const sectionRows = rows.slice(start, end);
-      if (descending && section !== LAST_SECTION) sectionRows.reverse();
-      if (section === homeSection) sections.unshift(sectionRows);
-      else sections.push(sectionRows);
+      if (descending && section !== LAST_SECTION) {
+        rows.subarray(start, end).reverse();
+      }
+      if (section === homeSection) moveRangeToFront(rows, start, end);
       start = end;
     }
-    return ([] as number[]).concat(...sections);
+    return rows;
   }
 
-  findRowsInProductRange(from: string, to: string): number[] {
+  findRowsInProductRange(from: string, to: string): Uint32Array {
     const keys = this.table.columns.productKey;
     const rows = this.indexes.product.getRows();
     return rows.slice(
@@ -92,7 +97,7 @@ export class ItemOrders {
   async prepareTitleKeys(): Promise<void> {
     const { index, getTitleKey } = this.titleOrders[this.language];
     if (!index.isSnapshotDue()) return;
-    await flatMapInSlices(index.extractUnsortedRows(), getTitleKey);
+    await flatMapInSlices(index.partitionRows().unsortedRows, getTitleKey);
   }
 
   hasDueSnapshots(): boolean {

@@ -17,7 +17,7 @@ export interface IndexDefinition {
 
 /** The length of the prefix of `rows` that satisfies `isBefore`, by binary search from `start`. */
 export function findPartitionPoint(
-  rows: readonly number[],
+  rows: Uint32Array,
   isBefore: (rowIndex: number) => boolean,
   start = 0,
 ): number {
@@ -31,17 +31,9 @@ export function findPartitionPoint(
   return low;
 }
 
-interface Snapshot {
-  /** The table revision at which `rows` was in order. */
-  revision: number;
-  rows: readonly number[];
-}
-
-const EMPTY_SNAPSHOT: Snapshot = { revision: 0, rows: [] };
-
-function isSnapshot(value: unknown): value is Snapshot {
-  const { revision, rows }: Partial<Snapshot> = Object(value);
-  return Number.isInteger(revision) && Array.isArray(rows);
+function parseRows(text: string): Uint32Array {
+  const rows = parseJson(text);
+  return new Uint32Array(Array.isArray(rows) ? rows : []);
 }
 
 /**
@@ -50,39 +42,41 @@ function isSnapshot(value: unknown): value is Snapshot {
  * and never correctness.
  */
 export class SortedIndex {
-  private rows: readonly number[];
-  private snapshotRevision: number;
-  /** 1 for each row whose position in `rows` is valid. Null until the snapshot is first used. */
+  /** Null until the snapshot is first used, like `sortedFlags`. */
+  private rows: Uint32Array | null = null;
+  /** 1 for each row whose position in `rows` is valid. */
   private sortedFlags: Uint8Array | null = null;
   private isStale = true;
+  /** The table revision at which the stored snapshot was in order. */
+  private snapshotRevision: number;
+  private readonly snapshotText: string;
 
   constructor(
     private readonly table: ItemTable,
     private readonly definition: IndexDefinition,
-    [snapshotText = ""]: readonly string[],
+    [revisionText, rowsText = ""]: readonly string[],
   ) {
-    const storedValue = parseJson(snapshotText);
-    const snapshot = isSnapshot(storedValue) ? storedValue : EMPTY_SNAPSHOT;
-    this.rows = snapshot.rows;
-    this.snapshotRevision = snapshot.revision;
+    this.snapshotRevision = Number(revisionText) || 0;
+    this.snapshotText = rowsText;
     // The snapshot is ahead if the newest chunk is unreadable. New edits must still count as later.
-    table.revision = Math.max(table.revision, snapshot.revision);
+    table.revision = Math.max(table.revision, this.snapshotRevision);
     table.addObserver({
       columnNames: ["state", ...definition.sortColumnNames],
       removeRow: (rowIndex) => {
+        // A new row is beyond the end of the flags, where it already reads as unsorted.
         this.sortedFlags?.fill(0, rowIndex, rowIndex + 1);
         this.isStale = true;
       },
     });
   }
 
-  getRows(): readonly number[] {
-    if (this.isStale) {
-      const unsortedRows = this.extractUnsortedRows();
-      this.rows = this.mergeRows(this.rows, unsortedRows);
-      for (const rowIndex of unsortedRows) this.sortedFlags![rowIndex] = 1;
-      this.isStale = false;
-    }
+  getRows(): Uint32Array {
+    if (this.rows && !this.isStale) return this.rows;
+    const { sortedRows, unsortedRows, sortedFlags } = this.partitionRows();
+    for (const rowIndex of unsortedRows) sortedFlags[rowIndex] = 1;
+    this.rows = this.mergeRows(sortedRows, unsortedRows);
+    this.sortedFlags = sortedFlags;
+    this.isStale = false;
     return this.rows;
   }
 
@@ -92,49 +86,54 @@ export class SortedIndex {
   }
 
   async writeSnapshot(entryStore: EntryStore): Promise<void> {
-    const snapshot = { revision: this.table.revision, rows: this.getRows() };
-    await entryStore.writeValue(this.definition.name, [
-      JSON.stringify(snapshot),
-    ]);
-    this.snapshotRevision = snapshot.revision;
+    const { revision } = this.table;
+    const lines = [String(revision), `[${this.getRows().join()}]`];
+    await entryStore.writeValue(this.definition.name, lines);
+    this.snapshotRevision = revision;
   }
 
-  /** Drops the rows whose position is no longer valid, and returns the members that then have none. */
-  extractUnsortedRows(): number[] {
-    const { rows, snapshotRevision, sortedFlags: previousFlags } = this;
+  /** Splits the member rows into those whose position is still valid, and the rest. */
+  partitionRows() {
+    const { snapshotRevision, sortedFlags: previousFlags } = this;
     const { membership } = this.definition;
     const rowRevisions = this.table.columns.revision;
+    const rows = this.rows ?? parseRows(this.snapshotText);
+    const rowCount = rows.length;
     const sortedFlags = new Uint8Array(membership.length);
-    const sortedRows: number[] = [];
-    for (let position = 0; position < rows.length; position++) {
+    const sortedRows = new Uint32Array(rowCount);
+    let sortedCount = 0;
+    for (let position = 0; position < rowCount; position++) {
       const rowIndex = rows[position]!;
       const isValid = previousFlags
         ? previousFlags[rowIndex]
         : membership[rowIndex] && rowRevisions[rowIndex]! <= snapshotRevision;
-      if (!isValid) continue;
+      if (!isValid || sortedFlags[rowIndex]) continue;
       sortedFlags[rowIndex] = 1;
-      sortedRows.push(rowIndex);
+      sortedRows[sortedCount++] = rowIndex;
     }
-    this.rows = sortedRows;
-    this.sortedFlags = sortedFlags;
-    return [...findRows(sortedFlags, 0)].filter((row) => membership[row]);
+    return {
+      sortedFlags,
+      sortedRows: sortedRows.subarray(0, sortedCount),
+      unsortedRows: [...findRows(sortedFlags, 0)].filter(
+        (row) => membership[row],
+      ),
+    };
   }
 
   /** Uses binary search, because comparing titles computes their sort keys. */
-  private mergeRows(sortedRows: readonly number[], unsortedRows: number[]) {
+  private mergeRows(sortedRows: Uint32Array, unsortedRows: number[]) {
     const { compareRows } = this.definition;
     const compare = (a: number, b: number) => compareRows(a, b) || a - b;
-    const mergedRows: number[] = [];
-    let position = 0;
-    for (const rowIndex of unsortedRows.sort(compare)) {
-      const end = findPartitionPoint(
-        sortedRows,
-        (other) => compare(other, rowIndex) < 0,
-        position,
-      );
-      while (position < end) mergedRows.push(sortedRows[position++]!);
-      mergedRows.push(rowIndex);
-    }
-    return mergedRows.concat(sortedRows.slice(position));
+    const mergedRows = new Uint32Array(sortedRows.length + unsortedRows.length);
+    let start = 0;
+    unsortedRows.sort(compare).forEach((rowIndex, insertedCount) => {
+      const isBefore = (other: number) => compare(other, rowIndex) < 0;
+      const end = findPartitionPoint(sortedRows, isBefore, start);
+      mergedRows.set(sortedRows.subarray(start, end), start + insertedCount);
+      mergedRows[end + insertedCount] = rowIndex;
+      start = end;
+    });
+    mergedRows.set(sortedRows.subarray(start), start + unsortedRows.length);
+    return mergedRows;
   }
 }

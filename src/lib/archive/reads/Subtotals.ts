@@ -26,7 +26,7 @@ export class Subtotals {
 
   constructor(
     private readonly table: ItemTable,
-    rows: readonly number[],
+    rows: ArrayLike<number>,
   ) {
     this.accumulateRows(rows, 1);
   }
@@ -66,10 +66,11 @@ export class Subtotals {
     return totals;
   }
 
-  private accumulateRows(rows: readonly number[], sign: 1 | -1): void {
+  private accumulateRows(rows: ArrayLike<number>, sign: 1 | -1): void {
     const { category, currency, cents, quantity } = this.table.columns;
     const categoryCount = CATEGORIES.length;
-    for (let position = 0; position < rows.length; position++) {
+    const rowCount = rows.length;
+    for (let position = 0; position < rowCount; position++) {
       const rowIndex = rows[position]!;
       const key = currency[rowIndex]! * categoryCount + category[rowIndex]!;
       const subtotal =

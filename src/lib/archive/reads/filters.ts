@@ -18,21 +18,25 @@ export function isCategoryMatch(category: Category, query: Query): boolean {
   );
 }
 
-function filterByCategory(table: ItemTable, rows: number[], query: Query) {
+function filterByCategory(table: ItemTable, rows: Uint32Array, query: Query) {
   const isMatchByCategory = CATEGORIES.map(
     (category) => category !== null && isCategoryMatch(category, query),
   );
   const { category } = table.columns;
-  const matches: number[] = [];
-  for (let position = 0; position < rows.length; position++) {
+  const rowCount = rows.length;
+  const matches = new Uint32Array(rowCount);
+  let matchCount = 0;
+  for (let position = 0; position < rowCount; position++) {
     const rowIndex = rows[position]!;
-    if (isMatchByCategory[category[rowIndex]!]) matches.push(rowIndex);
+    if (isMatchByCategory[category[rowIndex]!]) {
+      matches[matchCount++] = rowIndex;
+    }
   }
-  return matches;
+  return matches.subarray(0, matchCount);
 }
 
 /** A range with a bound excludes unpriced items and other currencies. */
-function filterByPrice(table: ItemTable, rows: number[], { price }: Query) {
+function filterByPrice(table: ItemTable, rows: Uint32Array, { price }: Query) {
   if (!price || (price.min === null && price.max === null)) return rows;
   const { cents, currency } = table.columns;
   const priceCurrency = encodeCurrency(price.currency);
@@ -50,9 +54,9 @@ function filterByPrice(table: ItemTable, rows: number[], { price }: Query) {
 export function filterRows(
   table: ItemTable,
   { getRowsByTag }: LabelIndexes,
-  rows: number[],
+  rows: Uint32Array,
   query: Query,
-): number[] {
+): Uint32Array {
   let matches = filterByCategory(table, rows, query);
   for (const requiredTag of query.tags?.map(caseless) ?? []) {
     const hasTag = new Uint8Array(table.columns.id.length);

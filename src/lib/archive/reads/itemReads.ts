@@ -11,7 +11,7 @@ import { filterRows, isCategoryMatch } from "./filters";
 import type { ItemOrders } from "./ItemOrders";
 import { createLabelIndexes } from "./labels";
 import { createListing } from "./listing";
-import { createLazy, memoizeByRevision } from "./memoize";
+import { createLazy, memoizeByKey, memoizeByRevision } from "./memoize";
 import { createSearch } from "./search";
 import { createSeriesReads } from "./seriesReads";
 import { Subtotals } from "./Subtotals";
@@ -64,12 +64,11 @@ export function createItemReads(table: ItemTable, orders: ItemOrders) {
     return getSearch(filters, orders.language)(text);
   }
 
-  function sortByLatestDeletion(rows: readonly number[]) {
-    const getDeletedAt = (row: number) => table.getRecord(row)?.deletedAt ?? 0;
-    return rows
-      .map((rowIndex) => ({ rowIndex, deletedAt: getDeletedAt(rowIndex) }))
-      .sort((a, b) => b.deletedAt - a.deletedAt)
-      .map(({ rowIndex }) => rowIndex);
+  function sortByLatestDeletion(rows: Uint32Array) {
+    const getDeletedAt = memoizeByKey(
+      (rowIndex: number) => table.peekRecord(rowIndex)?.deletedAt ?? 0,
+    );
+    return rows.sort((a, b) => getDeletedAt(b) - getDeletedAt(a) || a - b);
   }
 
   return {
@@ -94,7 +93,9 @@ export function createItemReads(table: ItemTable, orders: ItemOrders) {
     },
 
     listDeletedItems() {
-      const rows = [...findRows(table.columns.state, ROW_STATE.deleted)];
+      const rows = new Uint32Array([
+        ...findRows(table.columns.state, ROW_STATE.deleted),
+      ]);
       return createListing(table, rows, sortByLatestDeletion);
     },
 

@@ -8,7 +8,7 @@ import type { ItemTable } from "../storage/itemColumns";
 
 interface SearchResult {
   query: SearchQuery;
-  rows: readonly number[];
+  rows: Uint32Array;
 }
 
 /** Whether every match of `query` is also a match of `broaderQuery`. */
@@ -17,26 +17,28 @@ function isRefinement(query: SearchQuery, broaderQuery: SearchQuery): boolean {
 }
 
 /** The initials reject most rows without reading their text, and decide a one-letter term alone. */
-function filterByTerm(table: ItemTable, rows: readonly number[], term: string) {
+function filterByTerm(table: ItemTable, rows: Uint32Array, term: string) {
   const { searchText, initials } = table.columns;
   const initialBit = getInitialsMask(term);
   const isInitialOnly = initialBit !== 0 && term.length === 1;
-  const matches: number[] = [];
-  for (let position = 0; position < rows.length; position++) {
+  const rowCount = rows.length;
+  const matches = new Uint32Array(rowCount);
+  let matchCount = 0;
+  for (let position = 0; position < rowCount; position++) {
     const rowIndex = rows[position]!;
     if ((initials[rowIndex]! & initialBit) !== initialBit) continue;
     if (isInitialOnly || searchText[rowIndex]!.includes(term)) {
-      matches.push(rowIndex);
+      matches[matchCount++] = rowIndex;
     }
   }
-  return matches;
+  return matches.subarray(0, matchCount);
 }
 
 function refineResult(
   table: ItemTable,
   previous: SearchResult,
   query: SearchQuery,
-): readonly number[] {
+): Uint32Array {
   const { searchText } = table.columns;
   const [terms = [], ...otherReadings] = query;
   if (otherReadings.length > 0) {
@@ -54,10 +56,10 @@ function refineResult(
  * ever narrower results, so a keystroke scans only the previous matches and a
  * backspace scans nothing.
  */
-export function createSearch(table: ItemTable, rows: readonly number[]) {
+export function createSearch(table: ItemTable, rows: Uint32Array) {
   const unfiltered: SearchResult = { query: [[]], rows };
   let results: SearchResult[] = [];
-  return (text: string): readonly number[] => {
+  return (text: string): Uint32Array => {
     const query = parseSearchQuery(text);
     results = results.filter((result) => isRefinement(query, result.query));
     const previous = results[results.length - 1] ?? unfiltered;

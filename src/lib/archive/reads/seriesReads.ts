@@ -25,7 +25,7 @@ function getNameKey({ type, name }: Omit<Series, "maker">): string {
 export function createSeriesReads(
   table: ItemTable,
   { getRowsByLabels, parseLabels, labelChanges }: LabelIndexes,
-  findRows: (query: Query) => readonly number[],
+  findRows: (query: Query) => Uint32Array,
   getLanguage: () => Language,
 ): Pick<
   Archive,
@@ -72,16 +72,13 @@ export function createSeriesReads(
     },
   );
 
-  /** The sort is stable, so items without a number stay in the order of `rows`. */
-  function sortByNumber(rows: readonly number[]): number[] {
+  function compareNumbers(a: number, b: number): number {
     const getKey = getKeyCache(getLanguage());
-    return rows
-      .map((rowIndex) => {
-        const number = table.columns.number[rowIndex];
-        return { rowIndex, numberKey: number ? getKey(number) : LAST_KEY };
-      })
-      .sort((a, b) => compareKeys(a.numberKey, b.numberKey))
-      .map(({ rowIndex }) => rowIndex);
+    const { number } = table.columns;
+    return compareKeys(
+      number[a] ? getKey(number[a]) : LAST_KEY,
+      number[b] ? getKey(number[b]) : LAST_KEY,
+    );
   }
 
   /** `titleRanks` holds each matching row's position in title order from 1, and 0 for other rows. */
@@ -91,13 +88,14 @@ export function createSeriesReads(
   ): SeriesGroup {
     const { category, number } = table.columns;
     const matches = rows.filter((rowIndex) => titleRanks[rowIndex]);
+    const compareRows = (a: number, b: number) =>
+      (series ? compareNumbers(a, b) : 0) || titleRanks[a]! - titleRanks[b]!;
     return {
       key,
       series,
-      items: createListing(table, matches, () => {
-        matches.sort((a, b) => titleRanks[a]! - titleRanks[b]!);
-        return series ? sortByNumber(matches) : matches;
-      }),
+      items: createListing(table, new Uint32Array(matches), (unsortedRows) =>
+        unsortedRows.sort(compareRows),
+      ),
       listNumbers: (status) =>
         (series ? rows : [])
           .filter((row) => CATEGORIES[category[row]!]?.status === status)
