@@ -1,5 +1,5 @@
-import { describe, expect, test } from "vitest";
-import { createArchive, createId, OWNED } from "./support";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { createArchive, createId, openTestArchive, OWNED } from "./support";
 
 const getTitles = (items) => items.map(({ title }) => title);
 
@@ -146,6 +146,22 @@ describe("used values", () => {
     const { archive } = await createArchive(ITEMS);
     const usedValues = archive.listUsedValues(field, options);
     expect(usedValues.map(({ value }) => value)).toEqual(expected);
+  });
+
+  test("edits before and after the index warm-up are both counted", async () => {
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    const { storage, ids } = await createArchive(
+      Array(2000).fill({ tags: ["old"] }),
+    );
+    const archive = await openTestArchive(storage);
+    await archive.updateItems([ids[0]], () => ({ tags: ["new"] }));
+    await vi.runAllTimersAsync();
+    await archive.updateItems([ids[1]], () => ({ tags: ["new"] }));
+    expect(archive.listUsedValues("tags")).toEqual([
+      { value: "old", count: 1998 },
+      { value: "new", count: 2 },
+    ]);
   });
 
   test("a field that the item's type hides is not suggested", async () => {

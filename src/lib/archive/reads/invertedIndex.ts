@@ -1,34 +1,56 @@
 import type { ItemTable } from "../storage/itemColumns";
+import { createYielder } from "../timeSlicing";
+
+const BATCH_SIZE = 500;
 
 /** Maps each key in a column to the rows that have it, and stays current as `table` changes. */
 export function createInvertedIndex(
   table: ItemTable,
   columnName: "labels" | "tags",
   getKeys: (value: string) => string[],
-): ReadonlyMap<string, ReadonlySet<number>> {
+) {
   const column = table.columns[columnName];
   const rowsByKey = new Map<string, Set<number>>();
+  /** Rows from this index on have not been added yet. */
+  let indexedCount = 0;
 
   function addRow(rowIndex: number) {
-    if (!column[rowIndex]) return;
-    const keys = getKeys(column[rowIndex]);
-    for (let position = 0; position < keys.length; position++) {
-      const rows = rowsByKey.get(keys[position]!);
+    if (rowIndex >= indexedCount || !column[rowIndex]) return;
+    for (const key of getKeys(column[rowIndex])) {
+      const rows = rowsByKey.get(key);
       if (rows) rows.add(rowIndex);
-      else rowsByKey.set(keys[position]!, new Set([rowIndex]));
+      else rowsByKey.set(key, new Set([rowIndex]));
     }
   }
 
   function removeRow(rowIndex: number) {
-    if (!column[rowIndex]) return;
+    if (rowIndex >= indexedCount || !column[rowIndex]) return;
     for (const key of getKeys(column[rowIndex])) {
-      const rows = rowsByKey.get(key)!;
-      rows.delete(rowIndex);
-      if (rows.size === 0) rowsByKey.delete(key);
+      const rows = rowsByKey.get(key);
+      rows?.delete(rowIndex);
+      if (rows?.size === 0) rowsByKey.delete(key);
     }
   }
 
-  for (let rowIndex = 0; rowIndex < column.length; rowIndex++) addRow(rowIndex);
+  function indexNextRows(maxCount: number) {
+    const end = Math.min(indexedCount + maxCount, column.length);
+    while (indexedCount < end) addRow(indexedCount++);
+  }
+
   table.addObserver({ columnNames: [columnName], addRow, removeRow });
-  return rowsByKey;
+  return {
+    /** Completes the index first, if need be. */
+    getRowsByKey(): ReadonlyMap<string, ReadonlySet<number>> {
+      indexNextRows(Infinity);
+      return rowsByKey;
+    },
+
+    async buildInSlices() {
+      const yieldIfDue = createYielder();
+      while (indexedCount < column.length) {
+        indexNextRows(BATCH_SIZE);
+        await yieldIfDue();
+      }
+    },
+  };
 }

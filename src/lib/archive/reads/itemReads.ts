@@ -19,6 +19,11 @@ import { createUsedValueLister } from "./usedValues";
 
 const DEFAULT_SORT: Sort = { by: "title", descending: false };
 
+/** In a smaller table, building the label indexes on first use is not noticeable. */
+const WARM_UP_MIN_ROWS = 2000;
+/** Keeps the warm-up from competing with the first screen. */
+const WARM_UP_DELAY_MS = 1500;
+
 function summarizeOwnedItems(subtotals: Subtotals): Summary {
   function groupTotals<Key extends string>(
     keys: readonly Key[],
@@ -44,6 +49,9 @@ function summarizeOwnedItems(subtotals: Subtotals): Summary {
 
 export function createItemReads(table: ItemTable, orders: ItemOrders) {
   const labelIndexes = createLabelIndexes(table);
+  if (table.columns.id.length >= WARM_UP_MIN_ROWS) {
+    setTimeout(labelIndexes.warmUpIndexes, WARM_UP_DELAY_MS);
+  }
 
   /** Of all rows. Computed once, then updated by each write. */
   const getSubtotals = createLazy(() => {

@@ -11,8 +11,9 @@ import {
   type ItemTable,
 } from "../storage/itemColumns";
 import { parseJson } from "../storage/parseJson";
+import { flatMapInSlices } from "../timeSlicing";
 import { createInvertedIndex } from "./invertedIndex";
-import { createLazy, memoizeByKey } from "./memoize";
+import { memoizeByKey } from "./memoize";
 
 interface Labels {
   fields: Pick<ItemFields, (typeof LABEL_FIELDS)[number]>;
@@ -33,22 +34,29 @@ function parseLabels(text: string): Labels | null {
   return { fields, series, seriesKey: series ? seriesKey(series) : "" };
 }
 
-/** The live rows per tag and per distinct `labels` value. Each index is built on first use. */
+/** The live rows per tag and per distinct `labels` value. */
 export function createLabelIndexes(table: ItemTable) {
   const labelChanges = { revision: 0 };
   table.addObserver({
     columnNames: ["labels"],
     removeRow: () => labelChanges.revision++,
   });
+  const labelIndex = createInvertedIndex(table, "labels", (labels) => [labels]);
+  const tagIndex = createInvertedIndex(table, "tags", splitList);
+  const parseLabelsOnce = memoizeByKey(parseLabels);
   return {
     labelChanges,
-    parseLabels: memoizeByKey(parseLabels),
-    getRowsByLabels: createLazy(() =>
-      createInvertedIndex(table, "labels", (labels) => [labels]),
-    ),
-    getRowsByTag: createLazy(() =>
-      createInvertedIndex(table, "tags", splitList),
-    ),
+    parseLabels: parseLabelsOnce,
+    getRowsByLabels: labelIndex.getRowsByKey,
+    getRowsByTag: tagIndex.getRowsByKey,
+
+    /** Does the work of the first use ahead of time, without blocking. */
+    async warmUpIndexes() {
+      await labelIndex.buildInSlices();
+      const distinctLabels = [...labelIndex.getRowsByKey().keys()];
+      await flatMapInSlices(distinctLabels, parseLabelsOnce);
+      await tagIndex.buildInSlices();
+    },
   };
 }
 
