@@ -16,39 +16,50 @@ function isRefinement(query: SearchQuery, broaderQuery: SearchQuery): boolean {
   return query.every((terms) => isSearchMatch(terms.join(" "), broaderQuery));
 }
 
-/** The initials reject most rows without reading their text, and decide a one-letter term alone. */
-function filterByTerm(table: ItemTable, rows: Uint32Array, term: string) {
-  const { searchText, initials } = table.columns;
-  const initialBit = getInitialsMask(term);
-  const isInitialOnly = initialBit !== 0 && term.length === 1;
+function filterByInitials(rows: Uint32Array, initials: number[], mask: number) {
   const rowCount = rows.length;
   const matches = new Uint32Array(rowCount);
   let matchCount = 0;
   for (let position = 0; position < rowCount; position++) {
     const rowIndex = rows[position]!;
-    if ((initials[rowIndex]! & initialBit) !== initialBit) continue;
-    if (isInitialOnly || searchText[rowIndex]!.includes(term)) {
-      matches[matchCount++] = rowIndex;
-    }
+    if (initials[rowIndex]! & mask) matches[matchCount++] = rowIndex;
   }
   return matches.subarray(0, matchCount);
 }
 
+function filterByText(rows: Uint32Array, texts: string[], term: string) {
+  const rowCount = rows.length;
+  const matches = new Uint32Array(rowCount);
+  let matchCount = 0;
+  for (let position = 0; position < rowCount; position++) {
+    const rowIndex = rows[position]!;
+    if (texts[rowIndex]!.includes(term)) matches[matchCount++] = rowIndex;
+  }
+  return matches.subarray(0, matchCount);
+}
+
+/** The two filters above are plain loops because a callback per row is much slower on Hermes. */
 function refineResult(
   table: ItemTable,
   previous: SearchResult,
   query: SearchQuery,
 ): Uint32Array {
-  const { searchText } = table.columns;
+  const { searchText, initials } = table.columns;
   const [terms = [], ...otherReadings] = query;
+  let { rows } = previous;
   if (otherReadings.length > 0) {
-    return previous.rows.filter((row) =>
-      isSearchMatch(searchText[row]!, query),
-    );
+    return rows.filter((row) => isSearchMatch(searchText[row]!, query));
   }
-  return terms
-    .filter((term) => !isRefinement(previous.query, [[term]]))
-    .reduce((rows, term) => filterByTerm(table, rows, term), previous.rows);
+  const isNewTerm = (term: string) => !isRefinement(previous.query, [[term]]);
+  for (const term of terms.filter(isNewTerm)) {
+    // The initials reject most rows without reading their text, and decide a one-letter term alone.
+    const mask = getInitialsMask(term);
+    if (mask && isNewTerm(term.charAt(0))) {
+      rows = filterByInitials(rows, initials, mask);
+    }
+    if (!mask || term.length > 1) rows = filterByText(rows, searchText, term);
+  }
+  return rows;
 }
 
 /**
