@@ -23,6 +23,6 @@ export * from "./goBack";
 export * from "./openAppSettings";
 export * from "./overlays/Dialog";
 export * from "./overlays/Sheet";
-export { showSnack } from "./overlays/Snackbar";
+export { dismissSuccessSnack, showSnack } from "./overlays/Snackbar";
 export * from "./useAnnouncement";
 export * from "./overlays/PickerSheet";

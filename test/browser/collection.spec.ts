@@ -211,3 +211,27 @@ test("the scroll position is preserved after opening an item", async ({
     getItemCards(page).filter({ hasText: "Saga #32" }),
   ).toBeInViewport();
 });
+
+async function addItemManually(page, title) {
+  await getTab(page, "Add").click();
+  await getButton(page, "Manual").click();
+  await getField(page, "Title").fill(title);
+  await getButton(page, "Save").click();
+  await getButton(page, "Edit").waitFor();
+  await getButton(page, "Back").click();
+}
+
+test("an earlier search does not hide a newly added item", async ({ page }) => {
+  await openAppWithItems(page, ITEMS);
+  await getField(page, "Search").fill("berserk");
+  await addItemManually(page, "Tex");
+  await getTab(page, "Collection").click();
+  await expect(getItemCards(page).first()).toContainText("Tex");
+});
+
+test("going back after a save dismisses its Undo", async ({ page }) => {
+  await page.goto("/");
+  await addItemManually(page, "Tex");
+  await getButton(page, "Manual").waitFor();
+  expect(await getButton(page, "Undo").count()).toBe(0);
+});

@@ -9,6 +9,7 @@ import { CollectionSearchField } from "./_components/CollectionSearchField";
 import { EmptyCollection } from "./_components/EmptyCollection";
 import { TypeChips } from "./_components/filter/TypeChips";
 import { UnreadableDataNotice } from "./_components/UnreadableDataNotice";
+import { useClearFiltersAfterAdding } from "./_hooks/useClearFiltersAfterAdding";
 import { useExitSelectionOnBack } from "./_hooks/useExitSelectionOnBack";
 import {
   exitSelection,
@@ -26,6 +27,7 @@ export function CollectionScreen() {
   const isSelecting = useSelectionStore((state) => state.isSelecting);
   const selectedCount = useSelectionStore((state) => state.selectedIds.size);
   useExitSelectionOnBack(isSelecting);
+  useClearFiltersAfterAdding();
 
   const modeProps = isSelecting
     ? {

@@ -58,7 +58,6 @@ export function DeletedItemsScreen() {
           />
           <Button
             grow
-            kind="secondary"
             label={t("collection.deleted.restoreAll")}
             onPress={() => void restoreItems(items.getIds())}
           />

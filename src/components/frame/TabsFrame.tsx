@@ -1,4 +1,5 @@
 import { Tabs } from "expo-router/js-tabs";
+import { dismissSuccessSnack } from "@/ui";
 import { TabBar } from "./_components/TabBar";
 
 export function TabsFrame() {
@@ -8,7 +9,10 @@ export function TabsFrame() {
       tabBar={({ state, navigation }) => (
         <TabBar
           current={state.routes[state.index]?.name}
-          onChoose={(name) => navigation.navigate(name)}
+          onChoose={(name) => {
+            dismissSuccessSnack();
+            navigation.navigate(name);
+          }}
         />
       )}
     />

@@ -82,7 +82,7 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
   track: {
     width: 48,

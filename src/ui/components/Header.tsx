@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size, space, themedStyles } from "@/theme";
 import { goBack } from "../goBack";
+import { dismissSuccessSnack } from "../overlays/Snackbar";
 import { IconButton } from "./IconButton";
 import { Row } from "./Stack";
 import { Text } from "./Text";
@@ -42,7 +43,10 @@ export function Header({
               icon="arrow-back"
               color="onFill"
               label={t("common.back")}
-              onPress={() => onBack()}
+              onPress={() => {
+                dismissSuccessSnack();
+                onBack();
+              }}
             />
           )}
           <Text

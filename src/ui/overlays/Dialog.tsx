@@ -45,7 +45,7 @@ export function DialogHost({ sheetId }: { sheetId?: string }) {
   return (
     <Overlay
       label={title}
-      place="center"
+      position="center"
       onClose={() => settle(null)}
       style={styles.dialog}
     >

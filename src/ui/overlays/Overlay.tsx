@@ -14,27 +14,38 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space, themedStyles } from "@/theme";
 
+/** The second tap of a double tap on the opening button must not close the overlay. */
+const SCRIM_PRESS_DELAY_MS = 300;
+
 interface Props {
   label: string;
-  place: "bottom" | "center";
+  position: "bottom" | "center";
   onClose(): void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A panel over a dimmed screen. It holds the focus, and closes on Back, Escape or a tap outside. */
-export function Overlay({ label, place, onClose, style, children }: Props) {
+export function Overlay({ label, position, onClose, style, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const still = useReducedMotion();
-  const [drop] = useState(() => new Animated.Value(still ? 0 : space.xxl));
+  const isReducedMotion = useReducedMotion();
+  const [translateY] = useState(
+    () => new Animated.Value(isReducedMotion ? 0 : space.xxl),
+  );
   useEffect(() => {
-    Animated.timing(drop, {
+    Animated.timing(translateY, {
       toValue: 0,
       duration: 160,
       useNativeDriver: Platform.OS !== "web",
     }).start();
-  }, [drop]);
+  }, [translateY]);
+  const [openedAt] = useState(Date.now);
+
+  function handleScrimPress() {
+    if (Date.now() - openedAt >= SCRIM_PRESS_DELAY_MS) onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -47,21 +58,21 @@ export function Overlay({ label, place, onClose, style, children }: Props) {
         <KeyboardAvoidingView
           behavior="padding"
           style={[
-            styles.room,
-            styles[place],
+            styles.container,
+            styles[position],
             { marginTop: insets.top + space.xl },
           ]}
         >
           <Animated.View
             onAccessibilityEscape={onClose}
-            style={[styles.panel, style, { transform: [{ translateY: drop }] }]}
+            style={[styles.panel, style, { transform: [{ translateY }] }]}
           >
             {children}
           </Animated.View>
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onClose}
+            onPress={handleScrimPress}
             style={StyleSheet.absoluteFill}
           />
         </KeyboardAvoidingView>
@@ -72,7 +83,7 @@ export function Overlay({ label, place, onClose, style, children }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  room: { flex: 1, alignItems: "center" },
+  container: { flex: 1, alignItems: "center" },
   bottom: { justifyContent: "flex-end" },
   center: { justifyContent: "center", paddingHorizontal: space.lg },
   panel: {

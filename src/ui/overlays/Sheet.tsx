@@ -30,7 +30,7 @@ export function Sheet({ title, onClose, children, footer, fixed }: Props) {
   return (
     <Overlay
       label={title}
-      place="bottom"
+      position="bottom"
       onClose={onClose}
       style={[
         styles.sheet,

@@ -31,6 +31,12 @@ export function showSnack(snack: Snack | null) {
     );
 }
 
+/** Hides a success snackbar, so that its Undo cannot cover a control on the next screen. */
+export function dismissSuccessSnack() {
+  const snack = useSnack.getState();
+  if (snack && !snack.failure && !snack.progress) showSnack(null);
+}
+
 export function Snackbar() {
   const { t } = useTranslation();
   const styles = useStyles();
