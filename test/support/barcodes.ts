@@ -1,4 +1,3 @@
-import { writeFileSync } from "node:fs";
 import bwip from "bwip-js/node";
 
 const INK = 20;
@@ -47,40 +46,4 @@ export function drawBarcode(
     return PAPER + (INK - PAPER) * ink;
   });
   return { grey, width, height };
-}
-
-const FRAMES_A_SECOND = 4;
-
-interface Timing {
-  secondsEach?: number;
-  secondsBetween?: number;
-  /** Blank time before the video loops. None for one code, which so stays in view. */
-  secondsAfter?: number;
-}
-
-/** Writes a y4m video for Chromium's `--use-file-for-fake-video-capture`. */
-export function barcodeVideo(
-  codes: readonly string[],
-  path: string,
-  {
-    secondsEach = 1,
-    secondsBetween = 0.5,
-    secondsAfter = codes.length > 1 ? secondsBetween : 0,
-  }: Timing = {},
-): void {
-  const size = { width: 640, height: 480 };
-  const blank = Buffer.alloc(size.width * size.height, PAPER);
-  const noColour = Buffer.alloc(blank.length / 2, 128);
-  const hold = (grey: Uint8Array, seconds: number) =>
-    Array.from({ length: Math.ceil(seconds * FRAMES_A_SECOND) }, () => [
-      Buffer.from("FRAME\n"),
-      grey,
-      noColour,
-    ]).flat();
-  const header = `YUV4MPEG2 W${size.width} H${size.height} F${FRAMES_A_SECOND}:1 Ip A1:1 C420jpeg\n`;
-  const frames = codes.flatMap((code, index) => [
-    ...hold(drawBarcode(code, size).grey, secondsEach),
-    ...hold(blank, index < codes.length - 1 ? secondsBetween : secondsAfter),
-  ]);
-  writeFileSync(path, Buffer.concat([Buffer.from(header), ...frames]));
 }

@@ -6,6 +6,7 @@ import { afterAll, beforeEach } from "vitest";
 import { startTestServer } from "../../../test/support/server";
 import { loadCatalogue } from "../load";
 import { readCatalogueFile } from "../readers";
+import { catalogueEntries } from "../tables";
 
 export const CSV_HEADER = "code,type,series,number,publisher,title,releaseDate";
 
@@ -16,10 +17,10 @@ export function formatEditionLine(edition) {
 /** Starts a server whose catalogue is emptied before each test of the calling file. */
 export async function setUpCatalogue() {
   const server = await startTestServer();
-  const { pool } = server.database;
+  const { db, pool } = server.database;
   const directory = mkdtempSync(join(tmpdir(), "rafta-catalogue-"));
   beforeEach(async () => {
-    await pool.query("delete from catalogue_entries");
+    await db.delete(catalogueEntries);
   });
   afterAll(async () => {
     await server.close();
