@@ -66,8 +66,9 @@ export async function loadVersions(
   ids: readonly string[],
 ): Promise<Map<string, Stored>> {
   if (ids.length === 0) return new Map();
-  // "offset 0" forces one primary key lookup per id. Otherwise the planner, which
-  // underestimates a large account, scans all of its rows for every page.
+  // "offset 0" keeps the account condition out of the subquery, which forces one
+  // primary key lookup per id. The planner underestimates a new account's row
+  // count, and would otherwise scan all of its rows.
   const { rows } = await tx.execute<{
     kind: RecordKind;
     body: string;
@@ -75,8 +76,8 @@ export async function loadVersions(
   }>(sql`
     select kind, body, purge_at as "purgeAt"
     from unnest(${sql.param(ids)}::uuid[]) as requested(id), lateral (
-      select * from ${records}
-      where id = requested.id and account_id = ${accountId} offset 0) as stored`);
+      select * from ${records} where id = requested.id offset 0) as stored
+    where account_id = ${accountId}`);
   return new Map(
     rows.map(({ kind, body, purgeAt }) => {
       const stored = {
