@@ -58,7 +58,7 @@ test("the footnotes and breakdowns account for every owned item", async ({
   await expect(getText(page, "1 item in other currencies")).toBeVisible();
   await expect(page.getByTestId("breakdown-row")).toContainText([
     "Comic2 items$30.00",
-    "Card2 items$0.00",
+    "Card2 items—",
     "Mint1 item$30.00",
     "Not set3 items$0.00",
   ]);

@@ -28,6 +28,6 @@ export const pro: typeof english = {
     purchased: "Pro açıldı. Reklamlar kalktı.",
     restored: "Satın alımın geri yüklendi. Reklamlar kalktı.",
     nothingToRestore: "Bu mağaza hesabıyla Pro satın alınmamış.",
-    unreachable: "Mağazaya ulaşılamadı. Bağlantını kontrol edip yeniden dene.",
+    unreachable: "Mağazaya ulaşılamadı. Bağlantını kontrol edip tekrar dene.",
   },
 };

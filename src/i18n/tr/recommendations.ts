@@ -18,7 +18,7 @@ export const recommendations: typeof english = {
   empty: {
     title: "Henüz öneri yok",
     message:
-      "Serisi ve numarası olan çizgi roman ya da manga ekle veya parçalarını etiketle, öneriler burada görünsün.",
+      "Serisi ve numarası olan çizgi roman ve mangalar ekle ya da parçalarını etiketle, öneriler burada görünsün.",
     add: "Parça ekle",
   },
 };

@@ -16,7 +16,7 @@ export const reminders: typeof english = {
   notePlaceholder: "Ön sipariş açılıyor, mezat bitiyor…",
   notInFuture: "Bu saat geçti. Daha ileri bir zaman seç.",
   discard: {
-    title: "Hatırlatıcı kaydedilmeden çıkılsın mı?",
+    title: "Kaydetmeden çıkılsın mı?",
     confirm: "Kaydetmeden çık",
     cancel: "Düzenlemeye devam et",
   },
@@ -28,10 +28,10 @@ export const reminders: typeof english = {
   reopened: "Hatırlatıcı yeniden açıldı",
   removed: "Hatırlatıcı kaldırıldı",
   permissionDenied:
-    "Bildirimler kapalı. Hatırlatıcıların kayıtlı, ama uyarı almayacaksın.",
+    "Bildirimler kapalı. Hatırlatıcıların kayıtlı ama uyarı almayacaksın.",
   enableNotifications: "Bildirimleri aç",
   alarmFailed:
-    "Bir hatırlatıcının uyarısı kurulamadı. Rafta bir sonraki açılışta yeniden dener.",
+    "Bir hatırlatıcının uyarısı kurulamadı. Rafta bir sonraki açılışta tekrar dener.",
   defaultTitle: "Hatırlatıcı",
   defaultBody: "Rafta’dan hatırlatmasını istemiştin.",
   empty: {

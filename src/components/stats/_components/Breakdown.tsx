@@ -1,4 +1,5 @@
 import { formatMoney } from "@rafta/core/money";
+import type { Language } from "@rafta/core/text";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDefaultCurrency } from "@/hooks/useKept";
@@ -6,13 +7,19 @@ import { useLanguage } from "@/i18n";
 import type { Totals } from "@/lib/archive";
 import { radius, themedStyles, useTheme, type TintName } from "@/theme";
 import { Column, IconDisc, Row, Section, Text, type IconName } from "@/ui";
-import { getTotalValue } from "../_lib/snapshots";
 
 export interface BreakdownRow {
   label: string;
   tint: TintName;
   icon?: IconName;
   totals: Totals;
+}
+
+/** Returns a dash when no item is priced in `currency`, to distinguish that from a value of zero. */
+function formatSubtotal(totals: Totals, currency: string, language: Language) {
+  const subtotal = totals.byCurrency[currency];
+  if (!subtotal || subtotal.unpriced === subtotal.count) return "—";
+  return formatMoney(subtotal.value, currency, language);
 }
 
 /** Lists the non-empty `rows`. A bar's length is the row's share of the item count. */
@@ -45,11 +52,7 @@ export function Breakdown({
                   </Text>
                 </Column>
                 <Text tabular variant="label">
-                  {formatMoney(
-                    getTotalValue(totals, currency),
-                    currency,
-                    language,
-                  )}
+                  {formatSubtotal(totals, currency, language)}
                 </Text>
               </Row>
               <View style={styles.track}>
