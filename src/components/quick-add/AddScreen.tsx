@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useKept } from "@/hooks/useKept";
 import { lastItemTypeSlot } from "@/lib/lastItemType";
 import { Column, Row, Screen, SectionHeading } from "@/ui";
@@ -31,11 +30,11 @@ export function AddScreen() {
       }
     >
       <TrayBanner />
-      <Column gap="sm" style={styles.stretch}>
+      <Column gap="sm">
         <SectionHeading title={t("quickAdd.add.typeHeading")} />
         <TypeGrid value={type} onChange={setType} />
       </Column>
-      <Column gap="sm" style={styles.stretch}>
+      <Column gap="sm">
         <SectionHeading title={t("quickAdd.add.methodHeading")} />
         <MethodTile
           isPrimary
@@ -44,7 +43,7 @@ export function AddScreen() {
           detail={t("quickAdd.add.scanDetail")}
           onPress={() => openMethod("/scan")}
         />
-        <Row style={styles.stretch}>
+        <Row>
           <MethodTile
             icon="keypad-outline"
             label={t("scanner.typeCode")}
@@ -60,5 +59,3 @@ export function AddScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ stretch: { flexGrow: 1 } });

@@ -1,5 +1,6 @@
 import { radius, space, themedStyles } from "@/theme";
 import { Column, Icon, Text, Touchable, type IconName } from "@/ui";
+import { useIsTallScreen } from "../_hooks/useIsTallScreen";
 
 interface Props {
   icon: IconName;
@@ -11,13 +12,18 @@ interface Props {
 
 export function MethodTile({ icon, label, detail, isPrimary, onPress }: Props) {
   const styles = useStyles();
+  const isTallScreen = useIsTallScreen();
   const textColor = isPrimary ? "onFill" : "text";
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={detail}
       onPress={onPress}
-      style={[styles.tile, isPrimary ? styles.primary : styles.secondary]}
+      style={[
+        styles.tile,
+        isTallScreen && styles.tallTile,
+        isPrimary ? styles.primary : styles.secondary,
+      ]}
     >
       <Icon
         name={icon}
@@ -50,7 +56,8 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     borderRadius: radius.card,
     boxShadow: shadow,
   },
-  primary: { flexGrow: 1, backgroundColor: colors.fill },
+  tallTile: { paddingVertical: space.xl },
+  primary: { backgroundColor: colors.fill },
   secondary: { flex: 1, backgroundColor: colors.card },
   text: { flexShrink: 1 },
 }));

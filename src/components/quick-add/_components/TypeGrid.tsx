@@ -4,10 +4,10 @@ import { useWindowDimensions, View } from "react-native";
 import { TYPE_ICONS } from "@/components/shelf";
 import { radius, space, themedStyles } from "@/theme";
 import { Icon, IconDisc, Text, Touchable } from "@/ui";
+import { useIsTallScreen } from "../_hooks/useIsTallScreen";
 
 /** Fits three tiles in a row on a 320-point screen at the default font scale. */
 const MIN_TILE_WIDTH = 88;
-const TALL_SCREEN_HEIGHT = 700;
 
 interface Props {
   value: ItemType;
@@ -17,9 +17,9 @@ interface Props {
 export function TypeGrid({ value, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const minWidth = MIN_TILE_WIDTH * fontScale;
-  const iconSize = height < TALL_SCREEN_HEIGHT ? 36 : 56;
+  const isTallScreen = useIsTallScreen();
   return (
     <View
       role="radiogroup"
@@ -32,9 +32,18 @@ export function TypeGrid({ value, onChange }: Props) {
           role="radio"
           aria-checked={type === value}
           onPress={() => onChange(type)}
-          style={[styles.tile, { minWidth }, type === value && styles.selected]}
+          style={[
+            styles.tile,
+            { minWidth },
+            isTallScreen && styles.tallTile,
+            type === value && styles.selected,
+          ]}
         >
-          <IconDisc icon={TYPE_ICONS[type]} tint={type} size={iconSize} />
+          <IconDisc
+            icon={TYPE_ICONS[type]}
+            tint={type}
+            size={isTallScreen ? 48 : 36}
+          />
           <Text center variant="label">
             {t(`common.types.${type}`)}
           </Text>
@@ -51,8 +60,6 @@ export function TypeGrid({ value, onChange }: Props) {
 
 const useStyles = themedStyles(({ colors, shadow }) => ({
   grid: {
-    flexGrow: 1,
-    alignContent: "stretch",
     flexDirection: "row",
     flexWrap: "wrap",
     gap: space.sm,
@@ -70,6 +77,7 @@ const useStyles = themedStyles(({ colors, shadow }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow,
   },
+  tallTile: { paddingVertical: space.lg },
   selected: { borderColor: colors.brand },
   checkmark: { position: "absolute", top: space.xs, right: space.xs },
 }));
