@@ -53,7 +53,7 @@ export const quickAdd = {
       "No connection. The remaining codes will be looked up when it is back.",
     untitled:
       "{count, plural, one {# scan has no title yet and stays} other {# scans have no title yet and stay}} in the tray",
-    add: "Add {count, plural, one {# item} other {# items}}",
+    add: "Add {count, plural, =0 {items} one {# item} other {# items}}",
     added: "{count, plural, one {# item} other {# items}} added",
     emptyTitle: "The tray is empty",
     emptyMessage:

@@ -54,7 +54,7 @@ export const quickAdd: typeof english = {
     priceHint: "Parça başına",
     offline: "Bağlantı yok. Kalan kodlar bağlantı gelince sorgulanacak.",
     untitled: "Başlığı olmayan {count, number} barkod sepette kalacak",
-    add: "{count, number} parça ekle",
+    add: "{count, plural, =0 {Parçaları ekle} other {# parça ekle}}",
     added: "{count, number} parça eklendi",
     emptyTitle: "Sepet boş",
     emptyMessage:

@@ -44,7 +44,7 @@ export function TypeGrid({ value, onChange }: Props) {
             tint={type}
             size={isTallScreen ? 48 : 36}
           />
-          <Text center variant="label">
+          <Text center variant={isTallScreen ? "label" : "caption"}>
             {t(`common.types.${type}`)}
           </Text>
           {type === value && (
