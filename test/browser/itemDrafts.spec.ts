@@ -29,6 +29,25 @@ test("three quick taps on Save store one item", async ({ page }) => {
   await expect(getItemCards(page)).toHaveCount(1);
 });
 
+test("a double tap on Save and add next stores one item", async ({ page }) => {
+  await page.goto("/item/new?type=comic");
+  await fillFields(page, { Series: "Saga", Issue: "1" });
+  const button = getButton(page, "Save and add next");
+  // Taps the same position as soon as the next item's form replaces this one.
+  await button.evaluate((element) => {
+    const { x, y } = element.getBoundingClientRect();
+    new MutationObserver((_, observer) => {
+      if (element.isConnected) return;
+      observer.disconnect();
+      document.elementFromPoint(x + 10, y + 10).click();
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+  await button.click();
+  await expectFieldValues(page, { Issue: "2" });
+  await getButton(page, "Back").click();
+  await expect(getItemCards(page)).toHaveCount(1);
+});
+
 test("a half-filled form comes back after the app is killed", async ({
   page,
 }) => {

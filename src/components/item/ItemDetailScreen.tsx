@@ -36,12 +36,12 @@ export function ItemDetailScreen() {
             kind="secondary"
             icon="copy-outline"
             label={t("item.detail.duplicate")}
-            onPress={() => router.push(`/item/new?duplicate=${id}`)}
+            onPress={() => router.navigate(`/item/new?duplicate=${id}`)}
           />
           <Button
             icon="create-outline"
             label={t("item.detail.edit")}
-            onPress={() => router.push(`/item/${id}/edit`)}
+            onPress={() => router.navigate(`/item/${id}/edit`)}
           />
         </FieldRow>
       }

@@ -18,7 +18,7 @@ export const item: typeof english = {
     datePlaceholder: "1993 ya da 12.05.1993",
     pickDate: "Tarih seç",
     codePlaceholder: "ISBN, EAN ya da UPC",
-    scanCode: "Barkod okut",
+    scanCode: "Barkod tara",
     checksumWarning:
       "Bu kodun kontrol basamağı tutmuyor. Rakamlara bir bak; yine de kaydedebilirsin.",
     notesPlaceholder: "Nereden aldığın, imza, kusurlar…",
@@ -126,7 +126,7 @@ export const item: typeof english = {
     previous: "Önceki fotoğraf",
     next: "Sonraki fotoğraf",
     limitReached: "Bir parçada en fazla {limit} fotoğraf olabilir.",
-    notAnImage: "Rafta bu dosyayı resim olarak açamadı. Başka birini seç.",
+    notAnImage: "Rafta bu dosyayı fotoğraf olarak açamadı. Başka birini seç.",
     storageFailed:
       "Fotoğraf kaydedilemedi. Telefonunda biraz yer açıp tekrar dene.",
     pickerFailed: "Fotoğraf alınamadı. Tekrar dene.",

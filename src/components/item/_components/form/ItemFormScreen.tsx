@@ -18,6 +18,7 @@ import { LookupStatus } from "./LookupStatus";
 import { NotesSection } from "./NotesSection";
 import { PhotoSection } from "./PhotoSection";
 import { PriceSection } from "./PriceSection";
+import { SaveAndAddNextButton } from "./SaveAndAddNextButton";
 import { SuggestionCard } from "./SuggestionCard";
 
 export interface ItemFormScreenProps {
@@ -84,14 +85,7 @@ export function ItemFormScreen({
       footer={
         <Row wrap>
           {onAddNext && (
-            <Button
-              compact
-              grow
-              kind="secondary"
-              label={t("item.form.saveAndAddNext")}
-              disabled={isBusy}
-              onPress={saveAndAddNext}
-            />
+            <SaveAndAddNextButton disabled={isBusy} onPress={saveAndAddNext} />
           )}
           <Button
             grow
