@@ -47,6 +47,9 @@ export function PhotoCarousel({ photoIds }: { photoIds: string[] }) {
         ref={carouselRef}
         data={photoIds}
         loop={false}
+        // The default mode snaps back if the finger stops before lifting, however far it dragged.
+        snapMode="nearest"
+        snapMomentum={0.15}
         scrollEnabled={count > 1}
         renderWindowSize={3}
         progress={progress}
