@@ -84,6 +84,7 @@ export function NewItemScreen() {
       key={setup.draft.itemId}
       {...setup}
       draftHandle={draftHandle}
+      sourceId={duplicate}
       onAddNext={startNextItem}
     />
   );

@@ -53,6 +53,8 @@ export const item = {
     tooManyTags: "An item can have at most {limit} tags. Remove some.",
     tagTooLong: "A tag can have at most {limit} characters.",
   },
+  alsoOnWishlist:
+    "Also on your wishlist: {items}. To move it rather than add it again, tap Got it there.",
   suggestions: "Suggestions",
   tags: {
     placeholder: "Add a tag",

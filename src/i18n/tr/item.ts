@@ -55,6 +55,8 @@ export const item: typeof english = {
       "Bir parçada en fazla {limit} etiket olabilir. Birkaçını kaldır.",
     tagTooLong: "Bir etiket en fazla {limit} karakter olabilir.",
   },
+  alsoOnWishlist:
+    "İstek listende de var: {items}. Yeniden eklemek yerine taşımak için orada “Aldım” düğmesine dokun.",
   suggestions: "Öneriler",
   tags: {
     placeholder: "Etiket ekle",

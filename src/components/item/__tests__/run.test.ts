@@ -80,6 +80,15 @@ test.each([
   },
 );
 
+test("a number on the wishlist is marked", () => {
+  const { entries } = createPlan({}, [createVolume(2, "wishlist")]);
+  expect(entries.map((entry) => entry.isOnWishlist)).toEqual([
+    false,
+    true,
+    false,
+  ]);
+});
+
 test("a lot price is split to the cent over the selected numbers", () => {
   const plan = createPlan({
     numbers: "1-4",

@@ -8,6 +8,7 @@ import {
   TYPE_LAYOUTS,
   type ItemFields,
   type Series,
+  type Status,
 } from "@rafta/core/item";
 import { splitAmount } from "@rafta/core/money";
 import { numberKey, parseRun, RUN_LIMIT } from "@rafta/core/numbering";
@@ -51,6 +52,7 @@ export type RunValues = z.infer<typeof runValuesSchema>;
 export interface RunEntry {
   number: string;
   isExisting: boolean;
+  isOnWishlist: boolean;
   isSelected: boolean;
 }
 
@@ -114,16 +116,23 @@ function listEntries(
   numbers: string[],
   seriesItems: readonly ItemFields[],
 ): RunEntry[] {
-  const existingKeys = new Set(
-    seriesItems
-      .filter(({ status }) => status === "owned" || status === values.status)
-      .map((item) => numberKey(numberOf(item) ?? "")),
-  );
+  const getNumberKeys = (status: Status) =>
+    new Set(
+      seriesItems
+        .filter((item) => item.status === status)
+        .map((item) => numberKey(numberOf(item) ?? "")),
+    );
+  const ownedKeys = getNumberKeys("owned");
+  const wishlistKeys = getNumberKeys("wishlist");
   return numbers.map((number) => {
-    const isExisting = existingKeys.has(numberKey(number));
+    const isOnWishlist = wishlistKeys.has(numberKey(number));
+    const isExisting =
+      ownedKeys.has(numberKey(number)) ||
+      (isOnWishlist && values.status === "wishlist");
     return {
       number,
       isExisting,
+      isOnWishlist,
       isSelected: values.selection[number] ?? !isExisting,
     };
   });

@@ -27,7 +27,7 @@ export function GainBanner({
       <Text variant="small" style={[styles.label, { color: ink }]}>
         {t(`item.detail.${gain.direction}`)}
       </Text>
-      <Row wrap>
+      <Row wrap style={styles.amounts}>
         <Text tabular variant="label" style={{ color: ink }}>
           {sign + formatMoney(gain.amount, currency, language)}
         </Text>
@@ -48,4 +48,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.cover,
   },
   label: { flexGrow: 1 },
+  amounts: { maxWidth: "100%" },
 });

@@ -10,7 +10,7 @@ import { GainBanner } from "./GainBanner";
 
 /** The first price that an item has is emphasised. */
 const PRICE_ORDER: Record<Status, PriceFieldName[]> = {
-  owned: ["currentValue", "purchasePrice", "targetPrice"],
+  owned: ["currentValue", "purchasePrice"],
   wishlist: ["targetPrice", "currentValue", "purchasePrice"],
 };
 

@@ -20,12 +20,15 @@ import { PhotoSection } from "./PhotoSection";
 import { PriceSection } from "./PriceSection";
 import { SaveAndAddNextButton } from "./SaveAndAddNextButton";
 import { SuggestionCard } from "./SuggestionCard";
+import { WishlistNotice } from "./WishlistNotice";
 
 export interface ItemFormScreenProps {
   draft: ItemDraft;
   draftHandle: DraftHandle<ItemDraft>;
   /** A code to look up when the form opens. */
   lookupCode?: string;
+  /** The item being duplicated, whose detail screen is below the form. */
+  sourceId?: string;
   /** Enables "Save and add next", and is called once that has saved `fields`. */
   onAddNext?(fields: ItemFields, values: FormValues): void;
 }
@@ -34,6 +37,7 @@ export function ItemFormScreen({
   draft,
   draftHandle,
   lookupCode,
+  sourceId,
   onAddNext,
 }: ItemFormScreenProps) {
   const { t } = useTranslation();
@@ -52,7 +56,7 @@ export function ItemFormScreen({
         t(isNew ? `item.form.added.${status}` : "item.form.changesSaved"),
       async onSaved({ itemId }) {
         await draftHandle.close();
-        if (isNew) router.replace(`/item/${itemId}`);
+        if (isNew && itemId !== sourceId) router.replace(`/item/${itemId}`);
         else router.dismissTo(`/item/${itemId}`);
       },
     });
@@ -108,6 +112,7 @@ export function ItemFormScreen({
           onAccept={lookup.acceptSuggestion}
         />
       )}
+      {isNew && <WishlistNotice />}
       <PhotoSection picker={photoPicker} />
       <BasicsSection lookup={lookup} />
       <PriceSection />

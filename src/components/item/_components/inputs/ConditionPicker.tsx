@@ -1,7 +1,9 @@
 import { CONDITIONS, type Condition, type ItemType } from "@rafta/core/item";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Chip, Chips, Column, Text } from "@/ui";
+
+const THREE_COLUMN_MIN_WIDTH = 360;
 
 interface Props {
   value: Condition | null;
@@ -13,6 +15,8 @@ interface Props {
 
 export function ConditionPicker({ value, onChange, type }: Props) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < THREE_COLUMN_MIN_WIDTH * fontScale;
   const label = t("common.fields.condition");
   const describeCondition = (condition: Condition) =>
     t(`item.condition.${type ?? "any"}.${condition}`);
@@ -29,7 +33,7 @@ export function ConditionPicker({ value, onChange, type }: Props) {
             accessibilityHint={describeCondition(condition)}
             selected={condition === value}
             onPress={() => onChange(condition === value ? null : condition)}
-            style={styles.chip}
+            style={isNarrow ? styles.twoPerRow : styles.threePerRow}
           />
         ))}
       </Chips>
@@ -40,4 +44,7 @@ export function ConditionPicker({ value, onChange, type }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ chip: { minWidth: "30%", flexGrow: 1 } });
+const styles = StyleSheet.create({
+  twoPerRow: { minWidth: "45%", flexGrow: 1 },
+  threePerRow: { minWidth: "26%", flexGrow: 1 },
+});

@@ -17,6 +17,9 @@ export function RunPreview({ form }: { form: RunForm }) {
   const existingNumbers = plan.entries
     .filter((entry) => entry.isExisting)
     .map((entry) => entry.number);
+  const wishlistNumbers = plan.entries
+    .filter((entry) => entry.isOnWishlist && !entry.isExisting)
+    .map((entry) => entry.number);
   const firstAndLastTitles = [
     ...new Set([plan.items[0]?.title, plan.items.at(-1)?.title]),
   ];
@@ -30,6 +33,11 @@ export function RunPreview({ form }: { form: RunForm }) {
           {t(`item.run.existing.${values.status}`, {
             numbers: describeRuns(existingNumbers),
           })}
+        </Text>
+      )}
+      {wishlistNumbers.length > 0 && (
+        <Text variant="small" color="muted">
+          {t("item.alsoOnWishlist", { items: describeRuns(wishlistNumbers) })}
         </Text>
       )}
       <NumberGrid
