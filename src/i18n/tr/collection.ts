@@ -17,8 +17,8 @@ export const collection: typeof english = {
   },
   noResults: {
     title: "Eşleşen parça yok",
-    message: "Daha az sözcükle dene ya da bir filtreyi kaldır.",
-    showAll: "Hepsini göster",
+    message: "Daha az kelimeyle dene ya da bir filtreyi kaldır.",
+    showAll: "Tümünü göster",
   },
   view: {
     title: "Görünüm",
@@ -67,7 +67,7 @@ export const collection: typeof english = {
   series: {
     none: "Serisi olmayanlar",
     missing: "Eksik",
-    showMore: "Devamı",
+    showMore: "Daha fazla",
     addToWishlist: "İstek listesine ekle: {number}",
     onWishlist: "{number} istek listende",
     added: "{title} istek listene eklendi",
@@ -79,13 +79,13 @@ export const collection: typeof english = {
     addTags: "Etiket ekle",
     removeTags: "Etiket kaldır",
     moveToWishlist: "İstek listesine taşı",
-    clear: "Hepsinden sil",
+    clear: "Hepsinde temizle",
     currencyHint: "Tutarlar aynı kalır, kur çevrilmez.",
     updated:
       "{count, plural, =0 {Hiçbir parça değişmedi.} other {# parça değişti.}}",
     skipped: {
       tagLimit:
-        "{count, number} parça atlandı: bir parçada en çok 20 etiket olabilir.",
+        "{count, number} parça atlandı: bir parçada en fazla 20 etiket olabilir.",
       otherCurrency:
         "{count, number} parça atlandı: fiyatı başka para biriminde.",
       otherType: "{count, number} parça atlandı: o türde bu alan yok.",

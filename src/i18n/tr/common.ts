@@ -64,7 +64,7 @@ export const common: typeof english = {
   loading: "Yükleniyor",
   saving: "Kaydediliyor…",
   saveFailed:
-    "Kaydedilemedi. Telefonunun hafızası dolmuş olabilir: biraz yer açıp tekrar dene.",
+    "Kaydedilemedi. Telefonunun depolama alanı dolmuş olabilir: biraz yer açıp tekrar dene.",
   saveRefused:
     "Kaydedilmedi: bir parça, 20 etiket ya da alan başına 200 karakter gibi bir sınırı aşıyor.",
   settingsUnavailable: "Telefonunun Ayarlar’ını aç ve Rafta’yı seç.",

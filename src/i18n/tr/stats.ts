@@ -21,7 +21,7 @@ export const stats: typeof english = {
   snapshotFailed:
     "Bugünün toplamı grafiğe kaydedilemedi. Telefonunun depolama alanı dolmuş olabilir.",
   empty: {
-    title: "Henüz sayılacak bir şey yok",
+    title: "Henüz istatistik yok",
     message:
       "Koleksiyonunun değerini ve nasıl büyüdüğünü görmek için parça ekle.",
     add: "Parça ekle",

@@ -20,12 +20,12 @@ export const sync: typeof english = {
   errors: {
     unreachable: "Sunucuya ulaşılamıyor. Bağlantını kontrol et.",
     storageFailed:
-      "Telefonunun depolama alanı dolmuş olabilir. Biraz yer açıp yeniden dene.",
+      "Telefonunun depolama alanı dolmuş olabilir. Biraz yer açıp tekrar dene.",
     appOutdated: "Eşitlemeye devam etmek için Rafta’yı güncelle.",
     quotaFull:
       "Hesabında yeni fotoğraflara yer kalmadı. Gerekmeyenleri kaldır.",
     diskFull: "Sunucuda şu an fotoğraflar için yer yok.",
-    failed: "Sunucuda bir sorun çıktı. Birazdan yeniden dene.",
+    failed: "Sunucuda bir sorun çıktı. Birazdan tekrar dene.",
   },
   switch: {
     title: "{count, number} parça bu hesaba kopyalansın mı?",
