@@ -1,3 +1,4 @@
+import { saveForm } from "./support/itemForm";
 import { openAppWithItems, simulateFullStorage } from "./support/storage";
 import {
   expect,
@@ -50,6 +51,38 @@ test("search lists only matching wishlist items, with their target price", async
   await expect(getItemCards(page)).toHaveText([
     /Berserk Vol\. 4.*Target \$10\.00/,
   ]);
+});
+
+test("adding a wishlist item clears the search", async ({ page }) => {
+  await openAppWithItems(page, [WISHLIST_ITEM], "/wishlist");
+  await getField(page, "Search").fill("berserk");
+  await getButton(page, "Add to wishlist").click();
+  await getButton(page, "Manual").click();
+  await getField(page, "Title").fill("Saga #8");
+  await saveForm(page);
+  await getButton(page, "Back").click();
+  await getTab(page, "Wishlist").click();
+  await expect(getItemCards(page)).toHaveCount(2);
+});
+
+test("opening an item keeps the search", async ({ page }) => {
+  await openAppWithItems(page, [WISHLIST_ITEM], "/wishlist");
+  await getField(page, "Search").fill("berserk");
+  await getItemCards(page).getByText(WISHLIST_ITEM.title).click();
+  await getButton(page, "Back").click();
+  await expect(getField(page, "Search")).toHaveValue("berserk");
+});
+
+test("system back to the Add tab hides the snackbar", async ({ page }) => {
+  await page.goto("/add?status=wishlist");
+  await getButton(page, "Manual").click();
+  await getField(page, "Title").fill("Saga #8");
+  await saveForm(page);
+  await expect(getButton(page, "Undo")).toBeVisible();
+  await page.goBack();
+  await expect(getButton(page, "Manual")).toBeVisible();
+  // The timeout is below the 10 s after which the snackbar hides by itself.
+  await expect(getButton(page, "Undo")).toBeHidden({ timeout: 5_000 });
 });
 
 test("acceptance 7: Got it moves the item to the collection with its purchase price", async ({

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { AdBanner } from "@/components/pro";
 import { useArchiveRead } from "@/hooks/useArchive";
+import { useClearFiltersAfterAdding } from "@/hooks/useClearFiltersAfterAdding";
 import type { Archive } from "@/lib/archive";
 import { IconButton, Logo, Screen } from "@/ui";
 import { SelectionFooter } from "./_components/bulk/SelectionFooter";
@@ -9,8 +10,8 @@ import { CollectionSearchField } from "./_components/CollectionSearchField";
 import { EmptyCollection } from "./_components/EmptyCollection";
 import { TypeChips } from "./_components/filter/TypeChips";
 import { UnreadableDataNotice } from "./_components/UnreadableDataNotice";
-import { useClearFiltersAfterAdding } from "./_hooks/useClearFiltersAfterAdding";
 import { useExitSelectionOnBack } from "./_hooks/useExitSelectionOnBack";
+import { clearSearchAndFilters } from "./_hooks/useFilterStore";
 import {
   exitSelection,
   selectItems,
@@ -27,7 +28,7 @@ export function CollectionScreen() {
   const isSelecting = useSelectionStore((state) => state.isSelecting);
   const selectedCount = useSelectionStore((state) => state.selectedIds.size);
   useExitSelectionOnBack(isSelecting);
-  useClearFiltersAfterAdding();
+  useClearFiltersAfterAdding("owned", clearSearchAndFilters);
 
   const modeProps = isSelecting
     ? {

@@ -6,6 +6,12 @@ export function TabsFrame() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({
+        // The system back gesture bypasses the header and the tab bar.
+        focus() {
+          if (route.name === "add") dismissSuccessSnack();
+        },
+      })}
       tabBar={({ state, navigation }) => (
         <TabBar
           current={state.routes[state.index]?.name}

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { AdBanner } from "@/components/pro";
 import { ItemRow } from "@/components/shelf";
 import { useArchiveRead } from "@/hooks/useArchive";
+import { useClearFiltersAfterAdding } from "@/hooks/useClearFiltersAfterAdding";
 import type { Archive } from "@/lib/archive";
 import { space } from "@/theme";
 import {
@@ -29,6 +30,8 @@ const openAddScreen = () => router.navigate("/add?status=wishlist");
 export function WishlistScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
+  const clearSearch = useCallback(() => setSearchText(""), []);
+  useClearFiltersAfterAdding("wishlist", clearSearch);
   const [purchasedItem, setPurchasedItem] = useState<Item | null>(null);
   const hasItems = useArchiveRead(countWishlistItems) > 0;
   const matches = useArchiveRead(
@@ -47,7 +50,7 @@ export function WishlistScreen() {
     ({ item }: { item: Item }) => (
       <ItemRow
         item={item}
-        onPress={() => router.push(`/item/${item.id}`)}
+        onPress={() => router.navigate(`/item/${item.id}`)}
         end={
           <Button
             compact

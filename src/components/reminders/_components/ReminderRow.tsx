@@ -72,7 +72,7 @@ export function ReminderRow({ reminder, item }: Props) {
       {item ? (
         <Touchable
           style={styles.details}
-          onPress={() => router.push(`/item/${item.id}`)}
+          onPress={() => router.navigate(`/item/${item.id}`)}
         >
           {details}
         </Touchable>

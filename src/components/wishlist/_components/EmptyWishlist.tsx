@@ -17,7 +17,7 @@ export function EmptyWishlist({ onAdd }: { onAdd(): void }) {
           kind="secondary"
           icon="sparkles-outline"
           label={t("recommendations.title")}
-          onPress={() => router.push("/recommendations")}
+          onPress={() => router.navigate("/recommendations")}
         />
       </EmptyState>
     </ScrollView>
