@@ -186,6 +186,16 @@ test.describe("tray", () => {
 });
 
 test.describe("Scan to check", () => {
+  test("a double tap on Add another copy adds one copy", async ({ page }) => {
+    const ownedItem = { type: "manga", title: "Berserk", code: MANGA_ISBN };
+    await openAppWithItems(page, [ownedItem], "/check");
+    await checkTypedCode(page, MANGA_ISBN);
+    await getButton(page, "Add another copy").dblclick();
+    await expect(getButton(page, "Add another copy")).toBeDisabled();
+    await getButton(page, "Back").click();
+    await expect(getItemCards(page)).toHaveText([/×2/]);
+  });
+
   test("a bare comic UPC asks for the issue and passes it to the form", async ({
     page,
   }) => {

@@ -1,6 +1,7 @@
 import type { Status } from "@rafta/core/item";
 import type { Item } from "@rafta/core/records";
 import { router } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
 import { write } from "@/hooks/write";
@@ -29,6 +30,13 @@ export function CheckActions({
   const [firstItem] = items;
   const isOnWishlist = verdict === "wishlist" || verdict === "probablyWishlist";
 
+  // Guards against a double tap. Undo changes the quantity, which re-enables the button.
+  const [lastIncrement, setLastIncrement] =
+    useState<Pick<Item, "id" | "quantity">>();
+  const isCopyAdded =
+    lastIncrement?.id === firstItem?.id &&
+    lastIncrement?.quantity === firstItem?.quantity;
+
   function openForm(status: Status) {
     router.navigate({
       pathname: "/item/new",
@@ -41,12 +49,11 @@ export function CheckActions({
     });
   }
 
-  function incrementQuantity({ id, title }: Item) {
+  function incrementQuantity({ id, title, quantity }: Item) {
+    const changes = { quantity: quantity + 1 };
+    setLastIncrement({ id, ...changes });
     void write(
-      () =>
-        archive.updateItems([id], ({ quantity }) => ({
-          quantity: quantity + 1,
-        })),
+      () => archive.updateItems([id], () => changes),
       t("quickAdd.check.copyAdded", { title }),
     );
   }
@@ -86,6 +93,7 @@ export function CheckActions({
           compact
           kind="secondary"
           label={t("item.sameCode.addCopy")}
+          disabled={isCopyAdded}
           onPress={() => incrementQuantity(firstItem)}
         />
       )}
