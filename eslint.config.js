@@ -168,6 +168,11 @@ export default defineConfig([
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {
+    // The benchmark's dependencies are installed only by `npm run bench`.
+    files: ["bench/**"],
+    rules: { "import/no-unresolved": "off" },
+  },
+  {
     files: ["**/*.cjs"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },
