@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { expectFieldValues, saveForm } from "./support/itemForm";
+import { expectFieldValues, fillFields, saveForm } from "./support/itemForm";
 import { openAppWithItems } from "./support/storage";
 import {
   expect,
@@ -32,12 +32,17 @@ test("prices and the gain are totals over all copies", async ({ page }) => {
   await expectAccessible(page);
 });
 
-test("a confirmed delete can be undone", async ({ page }) => {
+test("deleting an item just added can be undone", async ({ page }) => {
+  await page.goto("/add");
+  await getButton(page, "Manual").click();
+  await fillFields(page, { Title: "Watchmen" });
+  await saveForm(page);
   await getButton(page, "Delete").click();
   await getButton(page.getByRole("dialog"), "Delete").click();
-  await expect(getText(page, "No items yet")).toBeVisible();
+  await expect(getText(page, "Item deleted")).toBeVisible();
+  await expect(getItemCards(page)).toHaveCount(1);
   await getButton(page, "Undo").click();
-  await expect(getItemCards(page)).toContainText(["Saga #7"]);
+  await expect(getItemCards(page)).toHaveCount(2);
 });
 
 test("an item moves to the wishlist", async ({ page }) => {

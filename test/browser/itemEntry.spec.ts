@@ -192,11 +192,13 @@ test("another spelling of a saved code can be added as a copy", async ({
   );
   await fillFields(page, {
     Title: "Maus",
+    "Purchase price": "€8",
     Notes: "Signed",
     Code: "ISBN 978-0-7434-1926-0",
   });
   await getButton(page, "Save").click();
   await expect(page.getByRole("dialog")).toContainText("Maus");
+  await expect(getText(page, /^A copy takes the price/)).toBeVisible();
   await expectAccessible(page);
   await getButton(page, "Add another copy").click();
   await expect(getText(page, "Quantity2")).toBeVisible();

@@ -153,6 +153,8 @@ export const item = {
     question: "Add another copy (quantity +{count}) or save separately",
     overLimit:
       "Together they would go over a limit, such as 10 photos or 20 tags, so this one can only be saved separately.",
+    droppedValue:
+      "A copy takes the price and condition of the item you already have.",
     addCopy: "Add another copy",
     saveSeparately: "Save separately",
   },

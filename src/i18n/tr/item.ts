@@ -155,6 +155,8 @@ export const item: typeof english = {
     question: "Aynısından ekle (adet +{count}) ya da ayrı kaydet",
     overLimit:
       "İkisi birlikte 10 fotoğraf ya da 20 etiket gibi bir sınırı aşıyor; bu parça ancak ayrı kaydedilebilir.",
+    droppedValue:
+      "Aynısından eklersen elindeki parçanın fiyatı ve kondisyonu geçerli olur.",
     addCopy: "Aynısından ekle",
     saveSeparately: "Ayrı kaydet",
   },

@@ -1,11 +1,13 @@
 import {
+  addCopy,
   canAddCopy,
   leadsWithSeparate,
   type ItemFields,
 } from "@rafta/core/item";
 import { ItemSummary } from "@/components/shelf";
 import { i18n } from "@/i18n";
-import { ask } from "@/ui";
+import { ask, Notice } from "@/ui";
+import { PRICE_FIELDS } from "./formValues";
 
 type SameCodeAnswer = "addCopy" | "saveSeparately";
 
@@ -19,6 +21,21 @@ function listAnswers(
     : ["addCopy", "saveSeparately"];
 }
 
+/** Whether adding `incoming` as a copy would drop its condition or one of its prices. */
+function hasDroppedValue(existing: ItemFields, incoming: ItemFields): boolean {
+  const merged = { ...existing, ...addCopy(existing, incoming) };
+  const hasDroppedPrice = PRICE_FIELDS.some(
+    (name) =>
+      incoming[name] !== null &&
+      (incoming[name] !== merged[name] ||
+        incoming.currency !== merged.currency),
+  );
+  return (
+    hasDroppedPrice ||
+    (incoming.condition !== null && incoming.condition !== merged.condition)
+  );
+}
+
 /** Asks how to save `incoming`, whose code `existing` also has. Resolves to null on cancel. */
 export function askSameCode(
   existing: ItemFields,
@@ -30,7 +47,14 @@ export function askSameCode(
     message: answers.includes("addCopy")
       ? i18n.t("item.sameCode.question", { count: incoming.quantity })
       : i18n.t("item.sameCode.overLimit"),
-    body: <ItemSummary item={existing} />,
+    body: (
+      <>
+        <ItemSummary item={existing} />
+        {answers.includes("addCopy") && hasDroppedValue(existing, incoming) && (
+          <Notice message={i18n.t("item.sameCode.droppedValue")} />
+        )}
+      </>
+    ),
     answers: answers.map((value) => ({
       value,
       label: i18n.t(`item.sameCode.${value}`),

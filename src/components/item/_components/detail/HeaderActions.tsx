@@ -1,9 +1,10 @@
 import { RESTORE_DAYS, type Item } from "@rafta/core/records";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ItemSummary } from "@/components/shelf";
 import { useArchive } from "@/hooks/useArchive";
 import { write } from "@/hooks/write";
-import { ask, goBack, IconButton } from "@/ui";
+import { ask, IconButton } from "@/ui";
 
 export function HeaderActions({ item }: { item: Item }) {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function HeaderActions({ item }: { item: Item }) {
     });
     if (!isConfirmed) return;
     // Navigating first keeps the deleted state from flashing during the transition.
-    goBack();
+    router.dismissTo(item.status === "wishlist" ? "/wishlist" : "/");
     await write(
       () => archive.deleteRecords("item", [item.id]),
       t("item.detail.deleted"),

@@ -45,6 +45,6 @@ export function ConditionPicker({ value, onChange, type }: Props) {
 }
 
 const styles = StyleSheet.create({
-  twoPerRow: { minWidth: "45%", flexGrow: 1 },
+  twoPerRow: { flexBasis: "45%", flexGrow: 1 },
   threePerRow: { minWidth: "26%", flexGrow: 1 },
 });
