@@ -166,6 +166,17 @@ test("Undo removes the whole import", async ({ page }) => {
   await expect(getItemCards(page)).toHaveText([/Bone/]);
 });
 
+test("a double tap on Import leaves the summary open", async ({ page }) => {
+  await openPreview(page, THREE_ROW_CSV);
+  const importButton = getButton(page, "Import 2 items");
+  const { x, y, width, height } = await importButton.boundingBox();
+  await importButton.click();
+  await expect(getText(page, "2 added")).toBeVisible();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await getButton(page, "View collection").click();
+  await expect(getItemCards(page)).toHaveCount(2);
+});
+
 test("rows imported before are added again only on request", async ({
   page,
 }) => {

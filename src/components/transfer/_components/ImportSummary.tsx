@@ -51,12 +51,7 @@ function SummaryHeader({ result, onClose }: Omit<Props, "table">) {
             {skippedText}
           </Text>
         </Row>
-        <Button
-          compact
-          kind="quiet"
-          label={t("transfer.summary.importAnother")}
-          onPress={onClose}
-        />
+        <SummaryActions result={result} onClose={onClose} />
       </EmptyState>
       {missingPhotoCount > 0 && (
         <Notice
@@ -70,7 +65,8 @@ function SummaryHeader({ result, onClose }: Omit<Props, "table">) {
   );
 }
 
-function SummaryFooter({ result, onClose }: Omit<Props, "table">) {
+/** Not in the footer, where the second tap of a double tap on Import would hit them. */
+function SummaryActions({ result, onClose }: Omit<Props, "table">) {
   const { t } = useTranslation();
 
   async function undoImport(onProgress: Progress) {
@@ -81,18 +77,23 @@ function SummaryFooter({ result, onClose }: Omit<Props, "table">) {
 
   return (
     <>
+      <Button
+        label={t("transfer.summary.viewItems")}
+        onPress={() => router.dismissTo("/")}
+      />
+      <Button
+        kind="secondary"
+        label={t("transfer.summary.importAnother")}
+        onPress={onClose}
+      />
       {result.addedCount > 0 && (
         <ProgressButton
-          kind="secondary"
+          kind="quiet"
           icon="arrow-undo-outline"
           label={t("common.undo")}
           runWrite={undoImport}
         />
       )}
-      <Button
-        label={t("transfer.summary.viewItems")}
-        onPress={() => router.dismissTo("/")}
-      />
     </>
   );
 }
@@ -101,11 +102,7 @@ export function ImportSummary({ table, result, onClose }: Props) {
   const { t } = useTranslation();
   const entries = useMemo(() => listSummaryEntries(result), [result]);
   return (
-    <Screen
-      fixed
-      title={t("transfer.import.title")}
-      footer={<SummaryFooter result={result} onClose={onClose} />}
-    >
+    <Screen fixed title={t("transfer.import.title")}>
       <PagedList
         rows={entries}
         getItemType={(entry) => typeof entry}
