@@ -126,7 +126,7 @@ export function ImportSummary({ table, result, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  counts: { justifyContent: "center" },
+  counts: { justifyContent: "center", rowGap: 0, marginBottom: space.md },
   heading: { paddingTop: space.md, paddingBottom: space.sm },
   diagnostic: { marginBottom: space.sm, paddingVertical: space.md },
 });
