@@ -100,6 +100,15 @@ export class ItemOrders {
     await flatMapInSlices(index.partitionRows().unsortedRows, getTitleKey);
   }
 
+  /** Loads each snapshot ahead of its first use. An order whose snapshot is due is sorted when that is written. */
+  async warmUpIndexes(): Promise<void> {
+    const yieldIfDue = createYielder();
+    for (const index of Object.values(this.indexes)) {
+      if (!index.isSnapshotDue()) index.getRows();
+      await yieldIfDue();
+    }
+  }
+
   hasDueSnapshots(): boolean {
     return Object.values(this.indexes).some((index) => index.isSnapshotDue());
   }

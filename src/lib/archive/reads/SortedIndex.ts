@@ -1,7 +1,6 @@
 import type { EntryStore } from "../storage/EntryStore";
 import type { ItemColumnName, ItemTable } from "../storage/itemColumns";
 import { parseJson } from "../storage/parseJson";
-import { findRows } from "../storage/tables";
 
 export interface IndexDefinition {
   /** The name of the stored snapshot. */
@@ -111,12 +110,16 @@ export class SortedIndex {
       sortedFlags[rowIndex] = 1;
       sortedRows[sortedCount++] = rowIndex;
     }
+    const unsortedRows: number[] = [];
+    for (let rowIndex = 0; rowIndex < membership.length; rowIndex++) {
+      if (!sortedFlags[rowIndex] && membership[rowIndex]) {
+        unsortedRows.push(rowIndex);
+      }
+    }
     return {
       sortedFlags,
       sortedRows: sortedRows.subarray(0, sortedCount),
-      unsortedRows: [...findRows(sortedFlags, 0)].filter(
-        (row) => membership[row],
-      ),
+      unsortedRows,
     };
   }
 

@@ -19,7 +19,7 @@ import { createUsedValueLister } from "./usedValues";
 
 const DEFAULT_SORT: Sort = { by: "title", descending: false };
 
-/** In a smaller table, building the label indexes on first use is not noticeable. */
+/** In a smaller table, building an index on first use is not noticeable. */
 const WARM_UP_MIN_ROWS = 2000;
 /** Keeps the warm-up from competing with the first screen. */
 const WARM_UP_DELAY_MS = 1500;
@@ -49,9 +49,6 @@ function summarizeOwnedItems(subtotals: Subtotals): Summary {
 
 export function createItemReads(table: ItemTable, orders: ItemOrders) {
   const labelIndexes = createLabelIndexes(table);
-  if (table.columns.id.length >= WARM_UP_MIN_ROWS) {
-    setTimeout(labelIndexes.warmUpIndexes, WARM_UP_DELAY_MS);
-  }
 
   /** Of all rows. Computed once, then updated by each write. */
   const getSubtotals = createLazy(() => {
@@ -79,13 +76,26 @@ export function createItemReads(table: ItemTable, orders: ItemOrders) {
     return rows.sort((a, b) => getDeletedAt(b) - getDeletedAt(a) || a - b);
   }
 
+  const seriesReads = createSeriesReads(
+    table,
+    labelIndexes,
+    findMatchingRows,
+    () => orders.language,
+  );
+
+  /** Does the work of each index's first use ahead of time, in time slices. */
+  async function warmUpIndexes() {
+    await orders.warmUpIndexes();
+    await labelIndexes.warmUpIndexes();
+    // Any lookup builds the series maps.
+    seriesReads.findSeriesByName("comic", "");
+  }
+  if (table.columns.id.length >= WARM_UP_MIN_ROWS) {
+    setTimeout(warmUpIndexes, WARM_UP_DELAY_MS);
+  }
+
   return {
-    ...createSeriesReads(
-      table,
-      labelIndexes,
-      findMatchingRows,
-      () => orders.language,
-    ),
+    ...seriesReads,
     listUsedValues: createUsedValueLister(table, labelIndexes),
 
     getItem: (id) => getRecordById(table, id),

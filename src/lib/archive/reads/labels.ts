@@ -50,7 +50,6 @@ export function createLabelIndexes(table: ItemTable) {
     getRowsByLabels: labelIndex.getRowsByKey,
     getRowsByTag: tagIndex.getRowsByKey,
 
-    /** Does the work of the first use ahead of time, without blocking. */
     async warmUpIndexes() {
       await labelIndex.buildInSlices();
       const distinctLabels = [...labelIndex.getRowsByKey().keys()];
