@@ -17,21 +17,30 @@ export function createJobs(pool: Pool, log: FastifyBaseLogger) {
   let loops: Promise<unknown> = Promise.resolve();
 
   /** Does nothing while another process is running the same job. */
-  async function run(name: string) {
+  async function runJob(name: string) {
     const job = jobs.get(name);
     if (!job) throw new Error(`No job is named ${name}.`);
+    const lockKey = `job ${name}`;
     await withOwnConnection(pool, async (client) => {
       const { rows } = await client.query<{ locked: boolean }>(
         "select pg_try_advisory_lock(hashtext($1)) as locked",
-        [`job ${name}`],
+        [lockKey],
       );
-      if (rows[0]?.locked) await job.run(signal);
+      if (!rows[0]?.locked) return;
+      try {
+        await job.run(signal);
+      } finally {
+        // Closing the connection also releases the lock, but too late for an immediate next run.
+        await client.query("select pg_advisory_unlock(hashtext($1))", [
+          lockKey,
+        ]);
+      }
     });
   }
 
   async function repeat({ name, everyMs }: Job) {
     while (!signal.aborted) {
-      await run(name).catch((err: unknown) => {
+      await runJob(name).catch((err: unknown) => {
         if (!signal.aborted) log.error({ job: name, err }, "job failed");
       });
       await sleep(everyMs, undefined, { signal });
@@ -39,7 +48,7 @@ export function createJobs(pool: Pool, log: FastifyBaseLogger) {
   }
 
   return {
-    run,
+    run: runJob,
     add(job: Job) {
       jobs.set(job.name, job);
     },

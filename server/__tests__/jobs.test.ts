@@ -49,3 +49,10 @@ it("aborts a running job on stop and waits for it to finish", async () => {
   await scheduler.stop();
   expect(runJob).toHaveResolvedTimes(1);
 });
+
+it("releases the lock before a run resolves", async () => {
+  const runJob = vi.fn();
+  const scheduler = createScheduler("consecutive", runJob);
+  for (let index = 0; index < 20; index++) await scheduler.run("consecutive");
+  expect(runJob).toHaveBeenCalledTimes(20);
+});
