@@ -19,7 +19,7 @@ function showSaveSuccess(message: string, undo: Undo | void) {
     action: undo
       ? {
           label: i18n.t("common.undo"),
-          onPress: () => void write(undo, i18n.t("common.undone")),
+          onPress: () => void runWrite(undo, i18n.t("common.undone")),
         }
       : undefined,
   });
@@ -30,7 +30,7 @@ function showSaveSuccess(message: string, undo: Undo | void) {
  * error if it rejects, and otherwise `successMessage` with Undo. A function
  * `successMessage` is called after `operation`. Resolves to whether it succeeded.
  */
-export async function write(
+export async function runWrite(
   operation: (onProgress: Progress) => Promise<Undo | void>,
   successMessage?: string | (() => string),
 ): Promise<boolean> {

@@ -174,7 +174,7 @@ export async function createSyncClient(
 
     async addPhoto(itemId: string, bytes = createJpeg()) {
       const photoId = randomUUID();
-      await client.device.photos.receive(photoId, bytes);
+      await client.device.photos.storeDownloadedPhoto(photoId, bytes);
       const item = client.archive.getItem(itemId)!;
       await client.archive.saveRecords({
         items: [{ ...item, photoIds: [...item.photoIds, photoId] }],

@@ -103,7 +103,7 @@ export function createPhotoStore(
     },
 
     /** Stores a downloaded photo and generates its thumbnail, so that scrolling does not have to. */
-    async receive(id: string, bytes: Uint8Array<ArrayBuffer>) {
+    async storeDownloadedPhoto(id: string, bytes: Uint8Array<ArrayBuffer>) {
       await files
         .write(photoFileName(id), bytes)
         .catch(failAs("storageFailed"));

@@ -29,7 +29,7 @@ export function createDownloadQueue(context: SyncContext) {
     if (!(await device.photos.has(photoId))) {
       const bytes = await mediaApi.downloadPhoto(photoId);
       if (!bytes) return;
-      await device.photos.receive(photoId, bytes);
+      await device.photos.storeDownloadedPhoto(photoId, bytes);
     }
     storedFileNames?.add(photoFileName(photoId));
     requestedIds.delete(photoId);

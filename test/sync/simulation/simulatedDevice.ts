@@ -17,9 +17,12 @@ export async function createSimulatedDevice(
   id: string,
 ) {
   const clock = { skewMs: 0 };
-  const now = () => server.now() + clock.skewMs;
+  const getDeviceTime = () => server.now() + clock.skewMs;
   const grant = await createGrant(server, credentials);
-  const client = await createSyncClient(server, grant, { id, now });
+  const client = await createSyncClient(server, grant, {
+    id,
+    now: getDeviceTime,
+  });
   const { network } = client;
   network.interceptor = dropRequest;
   let pausedSync: { resume(): void; completion: Promise<void> } | null = null;

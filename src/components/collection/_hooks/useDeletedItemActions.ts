@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { ask } from "@/ui";
 
 /** Each action resolves to whether the change was stored. */
@@ -9,7 +9,7 @@ export function useDeletedItemActions() {
   const archive = useArchive();
 
   function restoreItems(itemIds: readonly string[]) {
-    return write(
+    return runWrite(
       (onProgress) => archive.restoreItems(itemIds, onProgress),
       t("collection.deleted.restored", { count: itemIds.length }),
     );
@@ -23,7 +23,7 @@ export function useDeletedItemActions() {
       answers: [{ value: true, label: t("common.delete"), kind: "danger" }],
     });
     if (!isConfirmed) return false;
-    return write(
+    return runWrite(
       () => archive.purgeItems(itemIds),
       t("collection.deleted.purged", { count }),
     );

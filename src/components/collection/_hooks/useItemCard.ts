@@ -2,7 +2,7 @@ import type { Item } from "@rafta/core/records";
 import { selectionAsync } from "expo-haptics";
 import { router } from "expo-router";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import type { TouchableProps } from "@/ui";
 import { toggleItemSelection, useSelectionStore } from "./useSelectionStore";
 
@@ -19,7 +19,7 @@ export function useItemCard({ id }: Item) {
 
   function toggleFavorite() {
     void selectionAsync();
-    void write(() =>
+    void runWrite(() =>
       archive.updateItems([id], (item) => ({ favorite: !item.favorite })),
     );
   }

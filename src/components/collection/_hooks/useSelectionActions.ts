@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { ask } from "@/ui";
 import type { ItemUpdate } from "../_lib/itemUpdates";
 import { exitSelection, useSelectionStore } from "./useSelectionStore";
@@ -27,7 +27,7 @@ export function useSelectionActions() {
         ? `${updatedText} ${t(`collection.bulk.skipped.${skipReason}`, { count: skippedCount })}`
         : updatedText;
     }
-    const isSaved = await write(
+    const isSaved = await runWrite(
       (onProgress) =>
         archive.updateItems(
           [...selectedIds],
@@ -44,7 +44,7 @@ export function useSelectionActions() {
   }
 
   async function moveSelectedItemsToWishlist() {
-    const isSaved = await write(
+    const isSaved = await runWrite(
       (onProgress) =>
         archive.updateItems(
           [...selectedIds],
@@ -63,7 +63,7 @@ export function useSelectionActions() {
       answers: [{ value: true, label: t("common.delete"), kind: "danger" }],
     });
     if (!isConfirmed) return;
-    const isSaved = await write(
+    const isSaved = await runWrite(
       (onProgress) =>
         archive.deleteRecords("item", [...selectedIds], onProgress),
       t("collection.bulk.deleted", { count }),

@@ -2,7 +2,7 @@ import { STATUSES, type ItemFields } from "@rafta/core/item";
 import { caseless } from "@rafta/core/text";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { ask } from "@/ui";
 import { removeTags, renameTag } from "../_lib/itemUpdates";
 import { updateFilters, useFilterStore } from "./useFilterStore";
@@ -22,7 +22,7 @@ export function useTagActions(tag: string, onDone: () => void) {
     update: (item: ItemFields) => Partial<ItemFields>,
     doneMessage: string,
   ) {
-    const isSaved = await write(
+    const isSaved = await runWrite(
       (onProgress) =>
         archive.updateItems(findTaggedItemIds(), update, onProgress),
       doneMessage,

@@ -2,7 +2,7 @@ import type { Item } from "@rafta/core/records";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { Button, EmptyState, Screen } from "@/ui";
 
 /** The screen for an id that has no live item. `deletedItem` is set if it can be restored. */
@@ -20,7 +20,7 @@ export function MissingItem({ deletedItem }: { deletedItem?: Item }) {
           <Button
             label={t("item.detail.restore")}
             onPress={() =>
-              void write(() => archive.restoreItems([deletedItem.id]))
+              void runWrite(() => archive.restoreItems([deletedItem.id]))
             }
           />
         </EmptyState>

@@ -6,7 +6,7 @@ import type { TextInput } from "react-native";
 import { v5 as createUuidV5 } from "uuid";
 import { useArchive } from "@/hooks/useArchive";
 import { useDefaultCurrency, useKept } from "@/hooks/useKept";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { lastItemTypeSlot } from "@/lib/lastItemType";
 import { runDraftsSlot } from "../_lib/drafts";
 import { listSeriesMakers } from "../_lib/listSeriesMakers";
@@ -88,7 +88,7 @@ export function useRunForm() {
       ...fields,
       id: createUuidV5(numberOf(fields) ?? "", idNamespace),
     }));
-    const isSaved = await write(
+    const isSaved = await runWrite(
       (progress) => archive.saveRecords({ items }, progress),
       locale.t("item.run.added", { count: items.length }),
     );

@@ -1,4 +1,4 @@
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { i18n } from "@/i18n";
 import type { Archive } from "@/lib/archive";
 import {
@@ -23,13 +23,13 @@ export async function submitItem(
   if (answer === null) return null;
   if (existing && answer === "addCopy") {
     const count = existing.quantity + submission.fields.quantity;
-    const isSaved = await write(
+    const isSaved = await runWrite(
       () => saveAsCopy(archive, submission, existing),
       i18n.t("item.form.copyAdded", { count }),
     );
     return isSaved ? existing.id : null;
   }
-  const isSaved = await write(
+  const isSaved = await runWrite(
     () => saveItem(archive, submission),
     successMessage,
   );

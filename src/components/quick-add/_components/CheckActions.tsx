@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { Button, Row } from "@/ui";
 import type { CheckResult } from "../_lib/checkCode";
 
@@ -52,7 +52,7 @@ export function CheckActions({
   function incrementQuantity({ id, title, quantity }: Item) {
     const changes = { quantity: quantity + 1 };
     setLastIncrement({ id, ...changes });
-    void write(
+    void runWrite(
       () => archive.updateItems([id], () => changes),
       t("quickAdd.check.copyAdded", { title }),
     );

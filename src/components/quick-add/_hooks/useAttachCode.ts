@@ -2,7 +2,7 @@ import { formatCode, readCode } from "@rafta/core/codes";
 import type { Item } from "@rafta/core/records";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { ask } from "@/ui";
 
 /** Returns a function that sets `code` on an item and resolves to whether it was saved. */
@@ -26,7 +26,7 @@ export function useAttachCode(code: string) {
   return async function attachCode(item: Item): Promise<boolean> {
     if (!(await confirmReplacement(item))) return false;
     const { codeType } = readCode(code);
-    return write(
+    return runWrite(
       () => archive.updateItems([item.id], () => ({ code, codeType })),
       t("quickAdd.attach.done", { title: item.title }),
     );

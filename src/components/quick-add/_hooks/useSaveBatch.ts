@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
 import { useDevice } from "@/hooks/useDevice";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import type { BatchPlan } from "../_lib/planBatch";
 import { saveBatch } from "../_lib/saveBatch";
 
@@ -21,7 +21,7 @@ export function useSaveBatch(plan: BatchPlan) {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     setIsSaving(true);
-    const isSaved = await write(
+    const isSaved = await runWrite(
       (progress) => saveBatch(kept, archive, plan, progress),
       t("quickAdd.review.added", { count: readyCount }),
     );

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useDevice } from "@/hooks/useDevice";
-import { showSaveFailure, write } from "@/hooks/write";
+import { showSaveFailure, runWrite } from "@/hooks/write";
 import { removeRows, updateRow, type TrayRow } from "../_lib/tray";
 
 export function useTrayActions() {
@@ -19,7 +19,7 @@ export function useTrayActions() {
       updateRow(kept, row.id, { duplicateAction }).catch(showSaveFailure);
     },
     removeWithUndo(ids: string[]) {
-      void write(
+      void runWrite(
         () => removeRows(kept, ids),
         t("quickAdd.tray.removed", { count: ids.length }),
       );

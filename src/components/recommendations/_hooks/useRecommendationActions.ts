@@ -3,7 +3,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
 import { useDevice } from "@/hooks/useDevice";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import type { Candidate } from "../_lib/candidates";
 import { dismissedKeysSlot, getDismissalKeys } from "../_lib/dismissals";
 
@@ -18,7 +18,7 @@ export function useRecommendationActions(candidate: Candidate) {
     if (isSaving.current) return;
     isSaving.current = true;
     const item = { ...candidate.item, id: randomUUID() };
-    await write(
+    await runWrite(
       () => archive.saveRecords({ items: [item] }),
       t("recommendations.added", { title }),
     );
@@ -29,7 +29,7 @@ export function useRecommendationActions(candidate: Candidate) {
     const keys = getDismissalKeys(candidate);
     const listOtherKeys = () =>
       kept.get(dismissedKeysSlot).filter((key) => !keys.includes(key));
-    await write(
+    await runWrite(
       async () => {
         await kept.set(dismissedKeysSlot, [...listOtherKeys(), ...keys]);
         return () => kept.set(dismissedKeysSlot, listOtherKeys());

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { useLanguage } from "@/i18n";
 import { size, space } from "@/theme";
 import { Card, IconButton, Pill, Row, Text, Touchable } from "@/ui";
@@ -27,7 +27,7 @@ export function ReminderRow({ reminder, item }: Props) {
   const textColor = done ? "muted" : "text";
 
   const toggleDone = () =>
-    write(
+    runWrite(
       () =>
         archive.saveRecords({
           reminders: [{ id, itemId, note, fireAt, done: !done }],
@@ -35,7 +35,7 @@ export function ReminderRow({ reminder, item }: Props) {
       t(done ? "reminders.reopened" : "reminders.finished"),
     );
   const removeReminder = () =>
-    write(
+    runWrite(
       () => archive.deleteRecords("reminder", [id]),
       t("reminders.removed"),
     );

@@ -7,7 +7,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { useServices } from "@/services/context";
 import { ask } from "@/ui";
 import { getDefaultFireTime } from "../_lib/fireTime";
@@ -38,7 +38,7 @@ export function useReminderForm(itemId: string | null, onClose: () => void) {
       fireAt: fireAt.getTime(),
       done: false,
     };
-    const isSaved = await write(
+    const isSaved = await runWrite(
       () => archive.saveRecords({ reminders: [reminder] }),
       t("reminders.saved"),
     );

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useArchive, useArchiveRead } from "@/hooks/useArchive";
 import { useDevice } from "@/hooks/useDevice";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import type { Archive } from "@/lib/archive";
 import { copyItems, listCopyableIds, type ArchiveOwner } from "@/lib/sync";
 import { Button, Section, Text } from "@/ui";
@@ -39,7 +39,7 @@ export function OtherArchive({ owner }: { owner: ArchiveOwner }) {
         kind="secondary"
         label={t("sync.switch.copy")}
         onPress={() =>
-          void write(
+          void runWrite(
             (reportProgress) =>
               copyItems(device, { source, target, itemIds }, reportProgress),
             t("sync.otherArchive.copied", { count }),

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useAccount } from "@/hooks/useAccount";
 import { useApi } from "@/hooks/useApi";
 import { useDevice } from "@/hooks/useDevice";
-import { showSaveFailure, write } from "@/hooks/write";
+import { showSaveFailure, runWrite } from "@/hooks/write";
 import { i18n } from "@/i18n";
 import type { Device } from "@/lib/device";
 import { openArchiveSlot } from "@/lib/settings";
@@ -37,7 +37,7 @@ async function switchArchive(device: Device, account: Account) {
     });
     if (answer === null) return false;
     if (answer === "copy") {
-      const isCopied = await write((reportProgress) =>
+      const isCopied = await runWrite((reportProgress) =>
         copyItems(device, { source, target, itemIds }, reportProgress),
       );
       if (!isCopied) return false;

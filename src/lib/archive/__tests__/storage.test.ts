@@ -134,11 +134,11 @@ describe("failed writes", () => {
 describe("unreadable entries", () => {
   /** Rejects every read that includes `failingKey`, as AsyncStorage does. */
   function failReads(storage, failingKey) {
-    const read = (keys) =>
+    const readEntries = (keys) =>
       keys.includes(failingKey)
         ? Promise.reject(new Error("Read failed."))
         : storage.read(keys);
-    return { ...storage, read };
+    return { ...storage, read: readEntries };
   }
 
   describe.each([

@@ -126,11 +126,11 @@ export class SortedIndex {
   /** Uses binary search, because comparing titles computes their sort keys. */
   private mergeRows(sortedRows: Uint32Array, unsortedRows: number[]) {
     const { compareRows } = this.definition;
-    const compare = (a: number, b: number) => compareRows(a, b) || a - b;
+    const compareStably = (a: number, b: number) => compareRows(a, b) || a - b;
     const mergedRows = new Uint32Array(sortedRows.length + unsortedRows.length);
     let start = 0;
-    unsortedRows.sort(compare).forEach((rowIndex, insertedCount) => {
-      const isBefore = (other: number) => compare(other, rowIndex) < 0;
+    unsortedRows.sort(compareStably).forEach((rowIndex, insertedCount) => {
+      const isBefore = (other: number) => compareStably(other, rowIndex) < 0;
       const end = findPartitionPoint(sortedRows, isBefore, start);
       mergedRows.set(sortedRows.subarray(start, end), start + insertedCount);
       mergedRows[end + insertedCount] = rowIndex;

@@ -32,7 +32,7 @@ beforeEach(async () => {
   services = { storage: memoryStorage(), photoFiles: createMemoryPhotoFiles() };
   currentTime = Date.UTC(2027, 0, 1);
   await launchApp();
-  await device.photos.receive(photoId, createJpeg());
+  await device.photos.storeDownloadedPhoto(photoId, createJpeg());
 });
 
 describe("a deleted item", () => {

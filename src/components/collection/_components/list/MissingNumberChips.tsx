@@ -6,7 +6,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
 import { useDefaultCurrency } from "@/hooks/useKept";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { useLanguage } from "@/i18n";
 import { Chip, Chips, Column, Row, Text } from "@/ui";
 
@@ -45,7 +45,7 @@ export function MissingNumberChips({
       status: "wishlist" as const,
     };
     setSavingNumber(number);
-    await write(
+    await runWrite(
       () => archive.saveRecords({ items: [item] }),
       t("collection.series.added", { title: item.title }),
     );

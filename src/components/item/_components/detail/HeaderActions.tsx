@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ItemSummary } from "@/components/shelf";
 import { useArchive } from "@/hooks/useArchive";
-import { write } from "@/hooks/write";
+import { runWrite } from "@/hooks/write";
 import { ask, IconButton } from "@/ui";
 
 export function HeaderActions({ item }: { item: Item }) {
@@ -11,7 +11,7 @@ export function HeaderActions({ item }: { item: Item }) {
   const archive = useArchive();
 
   function toggleFavorite() {
-    void write(() =>
+    void runWrite(() =>
       archive.updateItems([item.id], ({ favorite }) => ({
         favorite: !favorite,
       })),
@@ -28,7 +28,7 @@ export function HeaderActions({ item }: { item: Item }) {
     if (!isConfirmed) return;
     // Navigating first keeps the deleted state from flashing during the transition.
     router.dismissTo(item.status === "wishlist" ? "/wishlist" : "/");
-    await write(
+    await runWrite(
       () => archive.deleteRecords("item", [item.id]),
       t("item.detail.deleted"),
     );
