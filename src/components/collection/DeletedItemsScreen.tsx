@@ -66,7 +66,6 @@ export function DeletedItemsScreen() {
     >
       <PagedList
         rows={items}
-        keyExtractor={(item) => item.id}
         ListHeaderComponent={
           <Text variant="small" color="muted" style={styles.intro}>
             {retentionText}

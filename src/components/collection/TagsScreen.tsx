@@ -56,7 +56,6 @@ export function TagsScreen() {
       <PagedList
         rows={tags}
         resetKey={searchText}
-        keyExtractor={({ value }) => value}
         ListEmptyComponent={
           <EmptyState icon="search" title={t("collection.tags.noResults")} />
         }

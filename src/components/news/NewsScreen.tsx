@@ -67,7 +67,6 @@ export function NewsScreen() {
     >
       <PagedList
         rows={newsItems}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => <NewsCard newsItem={item} />}
         refreshing={isRefreshing}
         onRefresh={refreshNews}

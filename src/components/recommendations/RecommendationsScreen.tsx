@@ -103,7 +103,6 @@ export function RecommendationsScreen() {
     <Screen fixed title={t("recommendations.title")}>
       <PagedList
         rows={rows}
-        keyExtractor={getRowKey}
         getItemType={(row) => typeof row}
         renderItem={renderRow}
         ListFooterComponent={isLoading ? <Spinner /> : errorNotice}

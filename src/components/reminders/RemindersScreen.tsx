@@ -48,7 +48,6 @@ export function RemindersScreen() {
         <>
           <PagedList
             rows={rows}
-            keyExtractor={({ reminder }) => reminder.id}
             ListHeaderComponent={PermissionNotice}
             renderItem={({ item: row }) => (
               <View style={styles.row}>

@@ -39,7 +39,6 @@ export function CurrencySheet({ value, onPick, onClose }: Props) {
       <PagedList
         rows={rows}
         resetKey={typed}
-        keyExtractor={({ code }) => code}
         ListEmptyComponent={<Text color="muted">{t("common.noCurrency")}</Text>}
         renderItem={({ item: { code, label } }) => (
           <Choice

@@ -96,7 +96,6 @@ export function WishlistScreen() {
         <PagedList
           rows={matches}
           resetKey={searchText}
-          keyExtractor={({ id }) => id}
           renderItem={renderItem}
           keyboardDismissMode="on-drag"
           ListHeaderComponent={

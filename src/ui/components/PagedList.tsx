@@ -7,31 +7,43 @@ import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/theme";
 
-const PAGE = 60;
+const PAGE_SIZE = 60;
 const NO_ANCHORING = { disabled: true };
 
-interface Props<Row> extends Omit<FlashListProps<Row>, "data"> {
+interface Props<Row> extends Omit<
+  FlashListProps<Row>,
+  "data" | "keyExtractor"
+> {
   /** An archive listing, or a plain array. */
   rows: { length: number; slice(start: number, end: number): Row[] };
   /** The list returns to its top when this changes. */
   resetKey?: unknown;
 }
 
-/** Hands FlashList only the rows scrolled to so far, so a long list costs what a short one does. */
+/**
+ * Passes FlashList only the pages of `rows` scrolled to so far, so that a long
+ * list costs what a short one does. Cells are keyed by index: keyed by item,
+ * they would keep their old focus order after an insert or a sort.
+ */
 export function PagedList<Row>({ rows, resetKey, ...props }: Props<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
-  const [reach, setReach] = useState({ resetKey, count: PAGE });
-  const count = reach.resetKey === resetKey ? reach.count : PAGE;
-  const shown = useMemo(() => rows.slice(0, count), [rows, count]);
+  const [pagination, setPagination] = useState({
+    resetKey,
+    rowCount: PAGE_SIZE,
+  });
+  const rowCount =
+    pagination.resetKey === resetKey ? pagination.rowCount : PAGE_SIZE;
+  const loadedRows = useMemo(() => rows.slice(0, rowCount), [rows, rowCount]);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
   return (
     <FlashList
       ref={list}
-      data={shown}
+      data={loadedRows}
       onEndReached={() =>
-        count < rows.length && setReach({ resetKey, count: count + PAGE })
+        rowCount < rows.length &&
+        setPagination({ resetKey, rowCount: rowCount + PAGE_SIZE })
       }
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={NO_ANCHORING}

@@ -2,8 +2,8 @@ import type { Item } from "@rafta/core/records";
 import type { Listing, SeriesGroup } from "@/lib/archive";
 
 export type SeriesRow =
-  | { kind: "group"; key: string; group: SeriesGroup; isExpanded: boolean }
-  | { kind: "item"; key: string; item: Item };
+  | { kind: "group"; group: SeriesGroup; isExpanded: boolean }
+  | { kind: "item"; item: Item };
 
 /**
  * Flattens `groups` into list rows, with the items of each group in
@@ -19,8 +19,8 @@ export function createSeriesRows(
     const isExpanded = expandedKeys.includes(group.key);
     const items = isExpanded ? group.items.slice(0, itemLimit) : [];
     return [
-      { kind: "group", key: group.key, group, isExpanded },
-      ...items.map((item): SeriesRow => ({ kind: "item", key: item.id, item })),
+      { kind: "group", group, isExpanded },
+      ...items.map((item): SeriesRow => ({ kind: "item", item })),
     ];
   }
 

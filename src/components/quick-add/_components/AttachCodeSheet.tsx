@@ -40,7 +40,6 @@ export function AttachCodeSheet({ code, onClose }: Props) {
         <PagedList
           rows={items}
           resetKey={text}
-          keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <ItemRow
               item={item}

@@ -25,7 +25,6 @@ export function GridList({ query, items }: ListProps) {
       numColumns={columnCount}
       rows={items}
       resetKey={query}
-      keyExtractor={(item) => item.id}
       renderItem={renderGridCard}
       contentContainerStyle={styles.content}
     />

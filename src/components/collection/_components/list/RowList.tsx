@@ -8,12 +8,5 @@ function renderRowCard({ item }: { item: Item }) {
 }
 
 export function RowList({ query, items }: ListProps) {
-  return (
-    <PagedList
-      rows={items}
-      resetKey={query}
-      keyExtractor={(item) => item.id}
-      renderItem={renderRowCard}
-    />
-  );
+  return <PagedList rows={items} resetKey={query} renderItem={renderRowCard} />;
 }

@@ -25,7 +25,9 @@ export function SeriesList({ query, items }: ListProps) {
         <SeriesCard
           group={row.group}
           isExpanded={row.isExpanded}
-          onToggle={() => setExpandedKeys((keys) => toggleValue(keys, row.key))}
+          onToggle={() =>
+            setExpandedKeys((keys) => toggleValue(keys, row.group.key))
+          }
         />
       ) : (
         <View style={styles.nestedRow}>
@@ -38,7 +40,6 @@ export function SeriesList({ query, items }: ListProps) {
     <PagedList
       rows={rows}
       resetKey={query}
-      keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={renderRow}
     />
