@@ -15,17 +15,12 @@ import {
 import { RecommendationCard } from "./_components/RecommendationCard";
 import { useRecommendations } from "./_hooks/useRecommendations";
 import type { Candidate } from "./_lib/candidates";
-import { getDismissalKeys } from "./_lib/dismissals";
 
 type SectionName = "bySeries" | "byTag";
 type ListRow = Candidate | SectionName | "showMore";
 
 function buildSection(name: SectionName, candidates: Candidate[]): ListRow[] {
   return candidates.length > 0 ? [name, ...candidates] : [];
-}
-
-function getRowKey(row: ListRow) {
-  return typeof row === "string" ? row : getDismissalKeys(row).join();
 }
 
 export function RecommendationsScreen() {
