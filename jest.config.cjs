@@ -26,6 +26,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ["ios", "android"].map(createProject),
+  maxWorkers: 2,
   // The first test that renders the router transforms the whole app.
   testTimeout: 240_000,
 };

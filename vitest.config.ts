@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
@@ -6,6 +7,8 @@ export default defineConfig({
   test: {
     include: ["{core,server,src,dev,test}/**/*.test.ts"],
     exclude: ["**/node_modules/**", "test/phone/**"],
+    // Capped, because each worker opens its own PostgreSQL connection pool.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { PROJECT_ROOT, runExpo } from "../support/expo";
+import { MAX_WORKERS_FLAG, PROJECT_ROOT, runExpo } from "../support/expo";
 
 const OUTPUT_DIRECTORY = join(PROJECT_ROOT, ".cache/release");
 const NON_SHIPPING_PATH = /^\/(dev|test|bench|server)\/|\/__tests__\//;
@@ -23,6 +23,7 @@ const hasHermesCompiler =
 await runExpo(
   [
     "export",
+    MAX_WORKERS_FLAG,
     "--source-maps",
     "--output-dir",
     OUTPUT_DIRECTORY,

@@ -8,7 +8,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import sirv from "sirv";
 import { createEmptyDatabase } from "./database";
-import { PROJECT_ROOT, runExpo } from "./expo";
+import { MAX_WORKERS_FLAG, PROJECT_ROOT, runExpo } from "./expo";
 
 const BUILD_DIRECTORY = join(PROJECT_ROOT, ".cache/web");
 
@@ -18,7 +18,14 @@ const API_PATH = "/api";
 /** A release web export of the dev entry. */
 export async function exportWebApp() {
   await runExpo(
-    ["export", "--platform", "web", "--output-dir", BUILD_DIRECTORY],
+    [
+      "export",
+      MAX_WORKERS_FLAG,
+      "--platform",
+      "web",
+      "--output-dir",
+      BUILD_DIRECTORY,
+    ],
     {
       projectDirectory: "dev",
       env: { EXPO_PUBLIC_API_URL: API_PATH },
