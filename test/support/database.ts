@@ -16,8 +16,18 @@ export async function createEmptyDatabase() {
   await createDatabase(url).catch((error: unknown) => {
     throw new Error(describeLocalFailure(error));
   });
-  const drop = () => runOnServer(url, `drop database ${name} with (force)`);
-  return { name, url, drop };
+
+  // WITH (FORCE) fails for a non-superuser while an autovacuum worker is connected.
+  async function dropDatabase() {
+    await runOnServer(
+      url,
+      `select pg_terminate_backend(pid) from pg_stat_activity
+       where datname = '${name}' and usename = current_user`,
+    );
+    await runOnServer(url, `drop database ${name}`);
+  }
+
+  return { name, url, drop: dropDatabase };
 }
 
 /** A throwaway database, migrated and open. */

@@ -48,7 +48,7 @@ describe("loadCatalogue", () => {
       yield* readCatalogueFile(writeFile(`code,title\n${ISBN},New`));
       await pool.query(
         `select pg_terminate_backend(pid, 5000) from pg_stat_activity
-         where datname = current_database() and pid <> pg_backend_pid()
+         where usename = current_user and datname = current_database() and pid <> pg_backend_pid()
            and query like '%staged_entries%'`,
       );
       yield* readCatalogueFile(writeFile(`code,title\n${OTHER_ISBN},New`));
