@@ -55,6 +55,11 @@ export function sharedBy(
   return type === "comic" && lacksIssue ? "series" : null;
 }
 
+/** Whether every issue of a series carries `code`, as with a comic's UPC without its add-on. */
+export function isSeriesCode(code: string, type?: ItemType | null): boolean {
+  return !!type && sharedBy(code, type) === "series";
+}
+
 /**
  * The start of the GTIN-13 that one publisher or maker owns: an ISBN's true
  * registrant, and otherwise the usual length of a GS1 company prefix.

@@ -75,6 +75,18 @@ export const itemFieldsSchema = z.object({
 });
 export type ItemFields = z.infer<typeof itemFieldsSchema>;
 
+/** The fields that hold an amount in the item's `currency`, in the form's order. */
+export const PRICE_FIELDS = [
+  "targetPrice",
+  "purchasePrice",
+  "currentValue",
+] as const satisfies (keyof ItemFields)[];
+export type PriceField = (typeof PRICE_FIELDS)[number];
+
+export function isPriceField(name: string | null): name is PriceField {
+  return PRICE_FIELDS.some((field) => field === name);
+}
+
 /** An owned item with nothing filled in. It needs a title before it can be saved. */
 export function blankItem(type: ItemType, currency: string): ItemFields {
   return {

@@ -1,4 +1,4 @@
-import { codeKey, readCode, sharedBy } from "@rafta/core/codes";
+import { codeKey, isSeriesCode, readCode, sharedBy } from "@rafta/core/codes";
 import { ITEM_LIMITS, type ItemType } from "@rafta/core/item";
 import type { CatalogueEntry } from "./tables";
 
@@ -18,11 +18,6 @@ export function parseEntryKey(code: string): EntryKey | null {
   const { gtin13 } = readCode(code);
   if (gtin13 === null) return null;
   return { gtin: Number(gtin13), addOn: codeKey(code).slice(gtin13.length) };
-}
-
-/** True when every issue of a series carries `code`, as with a comic's bare UPC. */
-export function isSeriesCode(code: string, type?: ItemType | null): boolean {
-  return !!type && sharedBy(code, type) === "series";
 }
 
 /** Any run of whitespace or control characters other than a single space. */

@@ -1,5 +1,5 @@
+import { isSeriesCode } from "@rafta/core/codes";
 import type { LookupQuery, LookupResult } from "@rafta/core/lookup";
-import { isSeriesCode } from "./entry";
 import type { CatalogueEntry } from "./tables";
 
 /** Below 1, so that one misfiled issue does not hide a long series. */

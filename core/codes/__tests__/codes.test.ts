@@ -5,6 +5,7 @@ import {
   codeKey,
   comicAddOn,
   formatCode,
+  isSeriesCode,
   makerPrefix,
   productKey,
   readCode,
@@ -113,6 +114,15 @@ describe("what a code says", () => {
     ["889698514842", "figure", null],
   ])("%s on a %s is shared by: %s", (code, type, sharers) => {
     expect(sharedBy(code, type)).toBe(sharers);
+  });
+
+  test.each([
+    ["761941349190", "comic", true],
+    ["761941349190", null, false],
+    ["76194134919000211", "comic", false],
+    ["027084120134", "model_car", false],
+  ])("%s on a %s is a series code: %s", (code, type, expected) => {
+    expect(isSeriesCode(code, type)).toBe(expected);
   });
 
   test.each([
