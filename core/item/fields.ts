@@ -6,6 +6,7 @@ import {
   ITEM_TYPES,
   STATUSES,
   type ItemType,
+  type Status,
 } from "./types";
 
 export const ITEM_LIMITS = {
@@ -82,6 +83,12 @@ export const PRICE_FIELDS = [
   "currentValue",
 ] as const satisfies (keyof ItemFields)[];
 export type PriceField = (typeof PRICE_FIELDS)[number];
+
+/** The price that is asked for first when an item is added. */
+export const MAIN_PRICE_FIELDS = {
+  owned: "purchasePrice",
+  wishlist: "targetPrice",
+} as const satisfies Record<Status, PriceField>;
 
 export function isPriceField(name: string | null): name is PriceField {
   return PRICE_FIELDS.some((field) => field === name);

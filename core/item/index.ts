@@ -1,4 +1,5 @@
 export * from "./fields";
+export * from "./fieldText";
 export * from "./sameCode";
 export * from "./series";
 export * from "./tags";

@@ -1,5 +1,6 @@
 import { caseless, type Language } from "../text";
 import { ITEM_LIMITS, type ItemFields } from "./fields";
+import { truncateText } from "./fieldText";
 import { TYPE_LAYOUTS, type ItemType } from "./types";
 
 /** A series, or a card set. Two publishers' Zagor are two series. */
@@ -31,17 +32,20 @@ export function seriesKey({ type, name, maker }: Series): string {
 
 const VOLUME_WORD: Record<Language, string> = { en: "Vol.", tr: "Cilt" };
 
-/** "Saga #7", "Berserk Vol. 3". A long name gives way so that the number stays. */
+/** "Saga #7", "Berserk Vol. 3". A long `seriesName` is truncated so that the number fits. */
 export function composeTitle(
   type: ItemType,
   seriesName: string,
   number: string | null,
   language: Language,
 ): string {
-  const mark = type === "manga" ? `${VOLUME_WORD[language]} ` : "#";
-  const ending = number ? ` ${mark}${number}` : "";
-  const room = Math.max(1, ITEM_LIMITS.title - ending.length);
-  return (seriesName.slice(0, room) + ending).slice(0, ITEM_LIMITS.title);
+  const numberLabel = type === "manga" ? `${VOLUME_WORD[language]} ` : "#";
+  const suffix = number ? ` ${numberLabel}${number}` : "";
+  const maxNameLength = Math.max(1, ITEM_LIMITS.title - suffix.length);
+  return truncateText(
+    truncateText(seriesName, maxNameLength) + suffix,
+    ITEM_LIMITS.title,
+  );
 }
 
 /** The fields that make an item the given number of a series. */

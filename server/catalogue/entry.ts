@@ -1,5 +1,9 @@
 import { codeKey, isSeriesCode, readCode, sharedBy } from "@rafta/core/codes";
-import { ITEM_LIMITS, type ItemType } from "@rafta/core/item";
+import {
+  ITEM_LIMITS,
+  normalizeFieldText,
+  type ItemType,
+} from "@rafta/core/item";
 import type { CatalogueEntry } from "./tables";
 
 /** An operator's own file outranks a comics database, which outranks a general one. */
@@ -20,18 +24,6 @@ export function parseEntryKey(code: string): EntryKey | null {
   return { gtin: Number(gtin13), addOn: codeKey(code).slice(gtin13.length) };
 }
 
-/** Any run of whitespace or control characters other than a single space. */
-const IRREGULAR_WHITESPACE = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu;
-
-/** One line without control characters that fits an item's field, or null when blank. */
-function normalizeText(text: string | null): string | null {
-  if (!text) return null;
-  const line = text.replace(IRREGULAR_WHITESPACE, " ").trim();
-  return (
-    line.slice(0, ITEM_LIMITS.line).replace(/[ \ud800-\udbff]+$/, "") || null
-  );
-}
-
 /** Applies the rules that all file formats share. */
 export function validateRow(
   location: string,
@@ -40,8 +32,8 @@ export function validateRow(
 ): ParsedRow {
   const skipRow = (skipReason: string) => ({ skipReason, location });
   const { type } = rawFields;
-  const title = normalizeText(rawFields.title);
-  const series = normalizeText(rawFields.series);
+  const title = normalizeFieldText(rawFields.title, ITEM_LIMITS.title);
+  const series = normalizeFieldText(rawFields.series);
 
   if (codes.length === 0) return skipRow("no code");
   if (title === null) return skipRow("no title");
@@ -64,9 +56,9 @@ export function validateRow(
   }
   if (keys.length === 0) return skipRow("invalid code");
 
-  const number = normalizeText(rawFields.number);
-  const publisher = normalizeText(rawFields.publisher);
-  const source = normalizeText(rawFields.source) ?? "server";
+  const number = normalizeFieldText(rawFields.number);
+  const publisher = normalizeFieldText(rawFields.publisher);
+  const source = normalizeFieldText(rawFields.source) ?? "server";
   return {
     keys,
     fields: { ...rawFields, title, series, number, publisher, source },

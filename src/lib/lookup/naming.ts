@@ -1,5 +1,6 @@
 import {
   ITEM_LIMITS,
+  normalizeFieldText,
   TYPE_LAYOUTS,
   type ItemFields,
   type ItemType,
@@ -13,15 +14,6 @@ export interface Naming {
   maker?: string | null;
 }
 
-/** Cuts to the limit without leaving half of a character behind. */
-function fitted(text: string | null | undefined, limit: number): string {
-  return (text ?? "")
-    .replace(/[\s\p{Cc}]+/gu, " ")
-    .trim()
-    .slice(0, limit)
-    .replace(/[ \ud800-\udbff]+$/, "");
-}
-
 export function asVolume(number: string): number | null {
   const fits = /^\d+$/.test(number) && Number(number) <= ITEM_LIMITS.volume;
   return fits ? Number(number) : null;
@@ -33,16 +25,16 @@ export function namingFields(
   naming: Naming,
 ): Partial<ItemFields> {
   const layout = TYPE_LAYOUTS[type];
-  const title = fitted(naming.title, ITEM_LIMITS.title);
-  const series = fitted(naming.series, ITEM_LIMITS.line);
-  const number = fitted(naming.number, ITEM_LIMITS.line);
-  const maker = fitted(naming.maker, ITEM_LIMITS.line);
+  const title = normalizeFieldText(naming.title, ITEM_LIMITS.title);
+  const series = normalizeFieldText(naming.series);
+  const number = normalizeFieldText(naming.number);
+  const maker = normalizeFieldText(naming.maker);
 
   const fields: Partial<ItemFields> = {};
   if (title) fields.title = title;
   if (series) fields[layout.series] = series;
   if (maker && layout.maker) fields[layout.maker] = maker;
-  if (layout.number === "volume") {
+  if (number && layout.number === "volume") {
     const volume = asVolume(number);
     if (volume !== null) fields.volume = volume;
   } else if (number && layout.number) fields[layout.number] = number;
