@@ -1,6 +1,7 @@
 import type { ZodType } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { KeyValueStore } from "@/services/types";
+import { createTaskQueue } from "./taskQueue";
 
 /** A small value that outlives the app: a setting, a draft, the scan tray. */
 export interface Slot<T> {
@@ -24,80 +25,82 @@ export interface Kept {
   subscribe(listener: () => void): () => void;
   /** Whether any value, read or not, holds this id. */
   mentions(id: string): boolean;
-  /** Forgets every value but those of the given slots. */
-  erase(spared: readonly { key: string }[]): Promise<void>;
+  /** Removes every value except those of `retainedSlots`. */
+  erase(retainedSlots: readonly { key: string }[]): Promise<void>;
 }
 
 const PREFIX = "kept/";
-const UNREADABLE = `${PREFIX}unreadable/`;
+const BACKUP_PREFIX = `${PREFIX}unreadable/`;
 
-function parse<T>(schema: ZodType<T>, text: string): { value: T } | null {
+function parseJson<T>(schema: ZodType<T>, json: string): { value: T } | null {
   try {
-    return { value: schema.parse(JSON.parse(text)) };
+    return { value: schema.parse(JSON.parse(json)) };
   } catch {
     return null;
   }
 }
 
-export async function openKept(storage: KeyValueStore): Promise<Kept> {
-  const ownKeys = async () =>
-    (await storage.keys()).filter((key) => key.startsWith(PREFIX));
-  const keys = await ownKeys();
-  const texts = await storage.read(keys);
-  const stored = new Map(
-    keys.map((key, index) => [key.slice(PREFIX.length), texts[index]]),
-  );
-  const values = new Map<string, unknown>();
-  const unreadable = new Map<string, string>();
-  const changes = createStore(() => 0);
-  let lastWrite: Promise<void> = Promise.resolve();
+async function listSlotKeys(storage: KeyValueStore): Promise<string[]> {
+  return (await storage.keys())
+    .filter((key) => key.startsWith(PREFIX))
+    .map((key) => key.slice(PREFIX.length));
+}
 
-  function get<T>({ key, schema, initial }: Slot<T>): T {
-    if (!values.has(key)) {
-      const text = stored.get(key);
-      const parsed = text ? parse(schema, text) : null;
-      if (text && !parsed) unreadable.set(key, text);
-      values.set(key, parsed ? parsed.value : initial);
+export async function openKept(storage: KeyValueStore): Promise<Kept> {
+  const keys = await listSlotKeys(storage);
+  const entries = await storage.read(keys.map((key) => PREFIX + key));
+  const jsonByKey = new Map(keys.map((key, index) => [key, entries[index]]));
+  const valueByKey = new Map<string, unknown>();
+  const invalidJsonByKey = new Map<string, string>();
+  const revisionStore = createStore(() => 0);
+  const enqueueWrite = createTaskQueue();
+
+  function getValue<T>({ key, schema, initial }: Slot<T>): T {
+    if (!valueByKey.has(key)) {
+      const json = jsonByKey.get(key);
+      const parsed = json ? parseJson(schema, json) : null;
+      if (json && !parsed) invalidJsonByKey.set(key, json);
+      valueByKey.set(key, parsed ? parsed.value : initial);
     }
-    return values.get(key) as T;
+    return valueByKey.get(key) as T;
   }
 
-  function change(write: () => Promise<void>) {
-    lastWrite = lastWrite.then(write, write);
-    const written = lastWrite;
-    changes.setState((count) => count + 1);
-    return written;
+  /** Enqueues `write` before notifying, so that a listener's own write follows it. */
+  function commitChange(write: () => Promise<void>) {
+    const pendingWrite = enqueueWrite(write);
+    revisionStore.setState((revision) => revision + 1);
+    return pendingWrite;
   }
 
   return {
-    get,
-    subscribe: changes.subscribe,
-    mentions: (id) => [...stored.values()].some((text) => text?.includes(id)),
+    get: getValue,
+    subscribe: revisionStore.subscribe,
+    mentions: (id) =>
+      [...jsonByKey.values()].some((json) => json?.includes(id)),
     set(slot, value) {
       const { key } = slot;
-      get(slot);
-      const text = JSON.stringify(value);
-      values.set(key, value);
-      stored.set(key, text);
-      return change(async () => {
-        // What could not be read is moved aside, not overwritten.
-        const rescued = unreadable.get(key);
-        if (rescued) await storage.write(UNREADABLE + key, rescued);
-        unreadable.delete(key);
-        await storage.write(PREFIX + key, text);
+      // Detects an invalid stored value, which is backed up before it is overwritten.
+      getValue(slot);
+      const json = JSON.stringify(value);
+      valueByKey.set(key, value);
+      jsonByKey.set(key, json);
+      return commitChange(async () => {
+        const invalidJson = invalidJsonByKey.get(key);
+        if (invalidJson) await storage.write(BACKUP_PREFIX + key, invalidJson);
+        invalidJsonByKey.delete(key);
+        await storage.write(PREFIX + key, json);
       });
     },
-    erase(spared) {
-      const isDoomed = (key: string) =>
-        !spared.some((slot) => slot.key === key);
-      for (const map of [stored, values, unreadable]) {
-        for (const key of [...map.keys()].filter(isDoomed)) map.delete(key);
+    erase(retainedSlots) {
+      const shouldRemove = (key: string) =>
+        !retainedSlots.some((slot) => slot.key === key);
+      for (const map of [jsonByKey, valueByKey, invalidJsonByKey]) {
+        for (const key of [...map.keys()].filter(shouldRemove)) map.delete(key);
       }
-      return change(async () =>
-        storage.remove(
-          (await ownKeys()).filter((key) => isDoomed(key.slice(PREFIX.length))),
-        ),
-      );
+      return commitChange(async () => {
+        const removedKeys = (await listSlotKeys(storage)).filter(shouldRemove);
+        await storage.remove(removedKeys.map((key) => PREFIX + key));
+      });
     },
   };
 }

@@ -1,16 +1,12 @@
 import { grantSchema, type Grant } from "@rafta/core/accounts";
+import { createTaskQueue } from "@/lib/taskQueue";
 import type { SecretStore } from "@/services/types";
 
 const STORAGE_KEY = "session";
 
 /** Stores the account and both tokens in one entry, so that they change atomically. */
 export function createGrantStore(secrets: SecretStore) {
-  let writeQueue: Promise<void> = Promise.resolve();
-
-  function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    writeQueue = writeQueue.then(write, write);
-    return writeQueue;
-  }
+  const enqueueWrite = createTaskQueue();
 
   return {
     /** Returns null if the entry is missing or cannot be decrypted, as after a device restore. */
