@@ -62,6 +62,8 @@ export const refreshSchema = z.object({ refreshToken: z.string().max(200) });
 
 export const deletionSchema = z.object({ password });
 
+export const accountStatusSchema = z.object({ exists: z.boolean() });
+
 const accountSchema = z.object({ id: z.uuid(), email: z.string() });
 export type Account = z.infer<typeof accountSchema>;
 

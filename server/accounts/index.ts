@@ -1,5 +1,6 @@
 import { normalizeIP } from "@fastify/rate-limit";
 import {
+  accountStatusSchema,
   CODE_PURPOSES,
   codeAnswerSchema,
   codeRequestSchema,
@@ -8,6 +9,7 @@ import {
   refreshSchema,
 } from "@rafta/core/accounts";
 import type { FastifyRequest } from "fastify";
+import { z } from "zod";
 import type { Subject } from "../context";
 import { attemptLimit } from "./attempts";
 import { createAccountCleanup } from "./cleanup";
@@ -83,6 +85,20 @@ export function createAccounts(services: AccountServices) {
         await sessions.end(body.refreshToken);
         return reply.code(204).send();
       },
+    );
+
+    // Public, because a deletion revokes the tokens of the client that must confirm it.
+    app.get(
+      "/account/:id",
+      {
+        schema: {
+          params: z.object({ id: z.uuid() }),
+          response: { 200: accountStatusSchema },
+        },
+      },
+      async ({ params }) => ({
+        exists: await membership.hasAccount(params.id),
+      }),
     );
 
     app.delete(

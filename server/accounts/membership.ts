@@ -110,6 +110,10 @@ export function createMembership(
       });
     },
 
+    async hasAccount(accountId: string): Promise<boolean> {
+      return (await db.$count(accounts, eq(accounts.id, accountId))) > 0;
+    },
+
     async deleteAccount(accountId: string, password: string) {
       const hasAccountId = eq(accounts.id, accountId);
       const [account] = await db.select().from(accounts).where(hasAccountId);

@@ -109,6 +109,7 @@ const INPUTS_BY_ROUTE: Record<string, fc.Arbitrary<RequestInput>> = {
   "POST /auth/signin": mutateBody({ email, password }),
   "POST /auth/refresh": mutateBody({ refreshToken }),
   "POST /auth/signout": mutateBody({ refreshToken }),
+  "GET /account": mutateUrl("/account/", user.account.id),
   "DELETE /account": mutateBody({ password: "an incorrect password" }),
 };
 

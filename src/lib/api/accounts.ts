@@ -1,4 +1,5 @@
 import {
+  accountStatusSchema,
   grantSchema,
   type CodeAnswer,
   type CodePurpose,
@@ -24,6 +25,10 @@ export function createAccountsApi(http: AxiosInstance) {
       requestGrant("/auth/refresh", { refreshToken }),
     revokeSession: (refreshToken: string) =>
       http.post<void>("/auth/signout", { refreshToken }),
+    async getAccountStatus(accountId: string) {
+      const response = await http.get<unknown>(`/account/${accountId}`);
+      return accountStatusSchema.parse(response.data);
+    },
     deleteAccount: (accountId: string, password: string) =>
       http.delete<void>("/account", {
         accountId,

@@ -100,12 +100,21 @@ export function createApi(
     await pendingRefreshes.get(grant);
   }
 
+  /** Resolves to false if the server cannot confirm the deletion. */
+  function isAccountDeleted(accountId: string): Promise<boolean> {
+    return publicApi.getAccountStatus(accountId).then(
+      ({ exists }) => !exists,
+      () => false,
+    );
+  }
+
   const session = {
     /** Resolves when `status` is no longer `loading`. */
     ready,
     getState: stateStore.getState,
     subscribe: stateStore.subscribe,
     requestCode: publicApi.requestCode,
+    isAccountDeleted,
 
     async confirmCode(purpose: CodePurpose, confirmation: CodeAnswer) {
       return startSession(await publicApi.confirmCode(purpose, confirmation));
@@ -129,9 +138,16 @@ export function createApi(
       await Promise.allSettled([publicApi.revokeSession(grant.refreshToken)]);
     },
 
+    /** Safe to repeat: also resolves if a request whose response was lost deleted the account. */
     async deleteAccount(accountId: string, password: string) {
-      await createAccountsApi(http).deleteAccount(accountId, password);
-      await discardRevokedGrant("signedOut");
+      try {
+        await createAccountsApi(http).deleteAccount(accountId, password);
+      } catch (error) {
+        if (!(await isAccountDeleted(accountId))) throw error;
+      }
+      const isOtherAccountSignedIn =
+        currentGrant !== null && currentGrant.account.id !== accountId;
+      if (!isOtherAccountSignedIn) await discardRevokedGrant("signedOut");
     },
   };
 

@@ -1,11 +1,14 @@
-import { AxiosError, getAdapter } from "axios";
+import { AxiosError } from "axios";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { getErrorCode } from "@/lib/api/client";
+import {
+  createNetworkError,
+  settleResponse,
+} from "../../../../test/standIns/memoryBackend";
 import { createMemorySecrets } from "../../../../test/standIns/memorySecrets";
 import { startTestServer } from "../../../../test/support/server";
+import { directHttpAdapter } from "../../../../test/support/syncClient";
 import { createApi } from "..";
-
-const httpAdapter = getAdapter("http");
 
 let server;
 beforeAll(async () => {
@@ -26,7 +29,7 @@ function createClient(secrets = createMemorySecrets()) {
     secrets,
     adapter(request) {
       requestedPaths.push(request.url);
-      return (interceptors[request.url] ?? httpAdapter)(request);
+      return (interceptors[request.url] ?? directHttpAdapter)(request);
     },
   });
   return {
@@ -55,20 +58,17 @@ function restartClient({ secrets }) {
 }
 
 async function simulateOffline(request) {
-  throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, request);
+  throw createNetworkError(request);
 }
 
 async function simulateLostResponse(request) {
-  await httpAdapter(request);
+  await directHttpAdapter(request);
   throw new AxiosError("Timeout", AxiosError.ECONNABORTED, request);
 }
 
 function createProxyResponder(status) {
-  return async (config) => {
-    const response = { status, data: "<html></html>", headers: {}, config };
-    if (config.validateStatus(status)) return response;
-    throw new AxiosError("Proxy error", undefined, config, {}, response);
-  };
+  return (request) =>
+    settleResponse(request, { status, data: "<html></html>" });
 }
 
 async function simulateKeychainError() {
@@ -80,7 +80,7 @@ function delayNextResponse(client, path) {
   return new Promise((resolve) => {
     client.interceptors[path] = (request) => {
       delete client.interceptors[path];
-      return httpAdapter(request).finally(
+      return directHttpAdapter(request).finally(
         () => new Promise((deliverResponse) => resolve(deliverResponse)),
       );
     };
@@ -228,7 +228,9 @@ describe("sign-out", () => {
 
 describe("account deletion", () => {
   function deleteAccount({ session, user }, password = user.password) {
-    return session.deleteAccount(user.account.id, password).catch(getErrorCode);
+    return session
+      .deleteAccount(user.account.id, password)
+      .then(() => "ok", getErrorCode);
   }
 
   it("signs out", async () => {
@@ -247,6 +249,43 @@ describe("account deletion", () => {
     const client = await createSignedInClient();
     client.interceptors["/account"] = createProxyResponder(200);
     expect(await deleteAccount(client)).toBe("failed");
+  });
+
+  it("succeeds when only its response is lost", async () => {
+    const client = await createSignedInClient();
+    client.interceptors["/account"] = simulateLostResponse;
+    expect(await deleteAccount(client)).toBe("ok");
+  });
+
+  it("fails when its request is lost", async () => {
+    const client = await createSignedInClient();
+    client.interceptors["/account"] = simulateOffline;
+    expect(await deleteAccount(client)).toBe("unreachable");
+  });
+
+  it("succeeds when repeated after a lost response and a rejected sync", async () => {
+    const client = await createSignedInClient();
+    const statusPath = `/account/${client.user.account.id}`;
+    client.interceptors["/account"] = simulateLostResponse;
+    client.interceptors[statusPath] = simulateOffline;
+    expect(await deleteAccount(client)).toBe("unreachable");
+    delete client.interceptors[statusPath];
+    await client.postSync();
+    expect(await deleteAccount(client)).toBe("ok");
+  });
+
+  it("does not sign out an account that signed in before it was repeated", async () => {
+    const client = await createSignedInClient();
+    await deleteAccount(client);
+    await client.session.signIn(await server.signUp());
+    await deleteAccount(client);
+    expect(client.getStatus()).toBe("signedIn");
+  });
+
+  it("fails when the session was revoked but the account exists", async () => {
+    const client = await createSignedInClient();
+    await restartClient(client).session.signOut();
+    expect(await deleteAccount(client)).toBe("signedOut");
   });
 });
 
