@@ -29,6 +29,8 @@ export interface Documents {
   read(address: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Sends a UTF-8 text file to the share sheet. */
   share(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  /** Deletes the temporary copies of exported, picked and resized files. */
+  clearCache(): Promise<void>;
 }
 
 export interface Alarm {

@@ -1,10 +1,12 @@
 import "fake-indexeddb/auto";
 import { afterEach, describe, expect, test } from "@jest/globals";
+import { Directory, File, Paths } from "expo-file-system";
 import { phoneServices } from "@/services/phone";
 import { alarms } from "../../dev/standIns/browser/alarms";
 import { photoFiles } from "../../dev/standIns/browser/photoFiles";
 import { secrets } from "../../dev/standIns/browser/secrets";
 import { storage } from "../../dev/standIns/browser/storage";
+import { createMemoryPhotoFiles } from "../standIns/memoryPhotoFiles";
 import { createMemorySecrets } from "../standIns/memorySecrets";
 import { memoryStorage } from "../standIns/memoryStorage";
 
@@ -59,6 +61,7 @@ describe.each([
 describe.each([
   ["phone", phoneServices.photoFiles],
   ["browser", photoFiles],
+  ["in-memory", createMemoryPhotoFiles()],
 ])("%s photo files", (_name, files) => {
   afterEach(() => files.remove("cover.jpg"));
 
@@ -77,6 +80,23 @@ describe.each([
     await files.write("cover.jpg", new Uint8Array([1]));
     await files.remove("cover.jpg");
     expect(await files.address("cover.jpg")).toBeNull();
+  });
+});
+
+describe("clearing the phone's cache", () => {
+  test("deletes exports and picked photos", async () => {
+    const pickerDirectory = new Directory(Paths.cache, "ImagePicker");
+    pickerDirectory.create();
+    new File(pickerDirectory, "picked.jpg").write("photo");
+    new File(Paths.cache, "export.csv").write("title");
+    await phoneServices.documents.clearCache();
+    expect(Paths.cache.list()).toEqual([]);
+  });
+
+  test("retains stored photos", async () => {
+    await phoneServices.photoFiles.write("cover.jpg", new Uint8Array([1]));
+    await phoneServices.documents.clearCache();
+    expect(await phoneServices.photoFiles.names()).toEqual(["cover.jpg"]);
   });
 });
 

@@ -9,4 +9,6 @@ export const documents: Documents = {
     link.download = name;
     link.click();
   },
+  // Object URLs are in memory only.
+  async clearCache() {},
 };

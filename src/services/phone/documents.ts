@@ -9,4 +9,10 @@ export const documents: Documents = {
     file.write(new TextEncoder().encode(text));
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
+  async clearCache() {
+    // The system may own entries that the app cannot delete.
+    await Promise.allSettled(
+      Paths.cache.list().map(async (entry) => entry.delete()),
+    );
+  },
 };
