@@ -68,7 +68,7 @@ export async function createAccountApi(backend: Backend, grant: Grant) {
 
 /** Opens a `Device` as the app does, without the Expo modules. */
 export async function openTestDevice(
-  services: Pick<Services, "storage" | "photoFiles">,
+  services: Pick<Services, "storage" | "photoFiles"> & Partial<Services>,
   { id = "device", now = Date.now } = {},
 ): Promise<Device> {
   const { storage, photoFiles } = services;
@@ -80,7 +80,7 @@ export async function openTestDevice(
   });
   return {
     id,
-    services: services as Services,
+    services: { documents: { async clearCache() {} }, ...services } as Services,
     kept: await openKept(storage),
     photos: createPhotoStore(photoFiles, resizeImage, randomUUID),
     openArchive(name) {
