@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { text as readText } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
+import { extractCode } from "../../test/support/server";
 
 function decodeQuotedPrintable(encodedText) {
   return decodeURIComponent(
@@ -14,7 +15,7 @@ function parseMessage(rawMessage) {
   return {
     headers: rawMessage.slice(0, bodyIndex),
     body,
-    code: /\b\d{6}\b/.exec(body)?.[0],
+    code: extractCode(body),
   };
 }
 

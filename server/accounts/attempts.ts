@@ -4,45 +4,56 @@ import { keyedHash } from "./keyedHash";
 import type { AccountServices } from "./services";
 import { attempts } from "./tables";
 
-interface Limit {
+interface LimitOptions {
   name: string;
-  max: number;
-  minutes: number;
+  maxAttempts: number;
+  windowMinutes: number;
 }
 
-/** Counted in the database, so that the limit holds across processes. */
-export function attemptLimit(
+/** Counts attempts per email or IP address in the database, so that the limit holds across processes. */
+export function createAttemptLimiter(
   { db, settings, now }: AccountServices,
-  { name, max, minutes }: Limit,
+  { name, maxAttempts, windowMinutes }: LimitOptions,
 ) {
-  const keyOf = (who: string) => keyedHash(settings, "attempts", name, who);
+  const hashKey = (key: string) => keyedHash(settings, "attempts", name, key);
+  const hasKey = (key: string) => eq(attempts.keyHash, hashKey(key));
 
   return {
-    /** Counts an attempt before it is made, so that many at once gain nothing. */
-    async spend(who: string) {
-      const expiresAt = new Date(now() + minutes * 60_000);
-      const lapsed = lte(attempts.expiresAt, new Date(now()));
-      const [spent] = await db
+    /** Throws over the limit. Call it before the attempt, so that concurrent attempts all count. */
+    async recordAttempt(key: string) {
+      const expiresAt = new Date(now() + windowMinutes * 60_000);
+      const isExpired = lte(attempts.expiresAt, new Date(now()));
+      const [counter] = await db
         .insert(attempts)
-        .values({ keyHash: keyOf(who), count: 1, expiresAt })
+        .values({ keyHash: hashKey(key), count: 1, expiresAt })
         .onConflictDoUpdate({
           target: attempts.keyHash,
           set: {
-            count: sql`case when ${lapsed} then 1 else ${attempts.count} + 1 end`,
-            expiresAt: sql`case when ${lapsed} then excluded.expires_at else ${attempts.expiresAt} end`,
+            count: sql`case when ${isExpired} then 1 else ${attempts.count} + 1 end`,
+            expiresAt: sql`case when ${isExpired} then excluded.expires_at else ${attempts.expiresAt} end`,
           },
         })
         .returning();
-      if (!spent || spent.count <= max) return;
-      const seconds = Math.ceil((spent.expiresAt.getTime() - now()) / 1000);
+      if (!counter || counter.count <= maxAttempts) return;
+      const retryAfterSeconds = Math.ceil(
+        (counter.expiresAt.getTime() - now()) / 1000,
+      );
       throw new Refusal(
         "tooManyRequests",
-        `Too many attempts. Try again in ${seconds} seconds.`,
-        seconds,
+        `Too many attempts. Try again in ${retryAfterSeconds} seconds.`,
+        retryAfterSeconds,
       );
     },
-    async forgive(who: string) {
-      await db.delete(attempts).where(eq(attempts.keyHash, keyOf(who)));
+
+    async revertAttempt(key: string) {
+      await db
+        .update(attempts)
+        .set({ count: sql`${attempts.count} - 1` })
+        .where(hasKey(key));
+    },
+
+    async resetAttempts(key: string) {
+      await db.delete(attempts).where(hasKey(key));
     },
   };
 }

@@ -11,29 +11,35 @@ import {
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { Subject } from "../context";
-import { attemptLimit } from "./attempts";
-import { createAccountCleanup } from "./cleanup";
-import { createMembership } from "./membership";
+import { createAttemptLimiter } from "./attempts";
+import { createAuthentication } from "./authentication";
+import { createDeletion } from "./deletion";
 import { removeExpired } from "./removeExpired";
 import type { AccountServices } from "./services";
-import { createSessions } from "./sessions";
+import { createSessionStore } from "./sessions";
+import { createVerification } from "./verification";
 
 export function createAccounts(services: AccountServices) {
-  const sessions = createSessions(services);
-  const membership = createMembership(services, sessions.begin);
-  const cleanup = createAccountCleanup(services.db);
-  const callers = attemptLimit(services, {
-    name: "caller",
-    max: services.settings.ACCOUNT_ATTEMPTS_PER_HOUR,
-    minutes: 60,
+  const sessionStore = createSessionStore(services);
+  const authentication = createAuthentication(services, sessionStore);
+  const verification = createVerification(
+    services,
+    sessionStore,
+    authentication,
+  );
+  const deletion = createDeletion(services, authentication);
+  const ipLimiter = createAttemptLimiter(services, {
+    name: "ip",
+    maxAttempts: services.settings.ACCOUNT_ATTEMPTS_PER_HOUR,
+    windowMinutes: 60,
   });
 
-  const limitCaller = (request: FastifyRequest) =>
-    callers.spend(normalizeIP(request.ip));
+  const limitByIp = (request: FastifyRequest) =>
+    ipLimiter.recordAttempt(normalizeIP(request.ip));
 
   async function requireAccount(request: FastifyRequest) {
     const { authorization } = request.headers;
-    request.accountId = await sessions.accountIdOf(authorization);
+    request.accountId = await sessionStore.getAccountId(authorization);
   }
 
   const routes: Subject = async (app, { schedule }) => {
@@ -45,7 +51,7 @@ export function createAccounts(services: AccountServices) {
     schedule({
       name: "account cleanup",
       everyMs: 3_600_000,
-      run: cleanup.retryPendingCleanups,
+      run: deletion.retryPendingCleanups,
     });
 
     app.addHook("onRequest", async (_request, reply) => {
@@ -55,34 +61,34 @@ export function createAccounts(services: AccountServices) {
     for (const purpose of CODE_PURPOSES) {
       app.post(
         `/auth/${purpose}`,
-        { preHandler: limitCaller, schema: { body: codeRequestSchema } },
+        { preHandler: limitByIp, schema: { body: codeRequestSchema } },
         async ({ body }, reply) => {
-          await membership.sendCode(purpose, body);
+          await verification.sendCode(purpose, body);
           return reply.code(204).send();
         },
       );
       app.post(
         `/auth/${purpose}/confirm`,
-        { preHandler: limitCaller, schema: { body: codeAnswerSchema } },
-        ({ body }) => membership.confirm(purpose, body),
+        { preHandler: limitByIp, schema: { body: codeAnswerSchema } },
+        ({ body }) => verification.confirmCode(purpose, body),
       );
     }
 
     app.post(
       "/auth/signin",
-      { preHandler: limitCaller, schema: { body: credentialsSchema } },
-      ({ body }) => membership.signIn(body),
+      { preHandler: limitByIp, schema: { body: credentialsSchema } },
+      ({ body }) => authentication.signIn(body),
     );
 
     app.post("/auth/refresh", { schema: { body: refreshSchema } }, ({ body }) =>
-      sessions.refresh(body.refreshToken),
+      sessionStore.refreshSession(body.refreshToken),
     );
 
     app.post(
       "/auth/signout",
       { schema: { body: refreshSchema } },
       async ({ body }, reply) => {
-        await sessions.end(body.refreshToken);
+        await sessionStore.revokeSession(body.refreshToken);
         return reply.code(204).send();
       },
     );
@@ -97,7 +103,7 @@ export function createAccounts(services: AccountServices) {
         },
       },
       async ({ params }) => ({
-        exists: await membership.hasAccount(params.id),
+        exists: await deletion.hasAccount(params.id),
       }),
     );
 
@@ -105,9 +111,9 @@ export function createAccounts(services: AccountServices) {
       "/account",
       { onRequest: requireAccount, schema: { body: deletionSchema } },
       async ({ accountId, body, log }, reply) => {
-        await membership.deleteAccount(accountId, body.password);
+        await deletion.deleteAccount(accountId, body.password);
         // The deletion is committed, so the response is 204 even if the cleanup fails.
-        await cleanup
+        await deletion
           .runCleanup(accountId)
           .catch((err: unknown) =>
             log.error(
@@ -123,6 +129,6 @@ export function createAccounts(services: AccountServices) {
   return {
     routes,
     requireAccount,
-    onDeleted: cleanup.addHandler,
+    onDeleted: deletion.addCleanupHandler,
   };
 }

@@ -14,7 +14,7 @@ export function hashPassword(settings: Settings, password: string) {
 }
 
 /** Takes as long without a hash as with one, so timing does not reveal an account. */
-export async function isPassword(
+export async function verifyPassword(
   settings: Settings,
   password: string,
   passwordHash: string | undefined,

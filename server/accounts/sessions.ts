@@ -10,16 +10,16 @@ import { createTokens } from "./tokens";
 
 const IDLE_DAYS = 365;
 
-export const signedOut = () =>
-  new Refusal("signedOut", "The token is missing, expired or ended.");
+export const createSignedOutError = () =>
+  new Refusal("signedOut", "The token is missing, expired or revoked.");
 
-export function createSessions(services: AccountServices) {
+export function createSessionStore(services: AccountServices) {
   const { db, settings, now } = services;
   const tokens = createTokens(services);
   const hashKey = (key: string) => keyedHash(settings, "session", key);
   const nextExpiry = () => new Date(now() + IDLE_DAYS * 86_400_000);
 
-  async function grant(
+  async function createGrant(
     { id, email }: Account,
     session: { id: string; key: string; turn: number },
   ): Promise<Grant> {
@@ -30,16 +30,16 @@ export function createSessions(services: AccountServices) {
     };
   }
 
-  async function end(refreshToken: string) {
+  async function revokeSession(refreshToken: string) {
     const token = tokens.readRefreshToken(refreshToken);
     if (!token) return;
     await db.delete(sessions).where(eq(sessions.keyHash, hashKey(token.key)));
   }
 
   return {
-    end,
+    revokeSession,
 
-    async begin(tx: Transaction, account: Account): Promise<Grant> {
+    async createSession(tx: Transaction, account: Account): Promise<Grant> {
       const key = randomBytes(32).toString("base64url");
       const session = { id: randomUUID(), turn: 1 };
       await tx.insert(sessions).values({
@@ -48,7 +48,7 @@ export function createSessions(services: AccountServices) {
         keyHash: hashKey(key),
         expiresAt: nextExpiry(),
       });
-      return grant(account, { ...session, key });
+      return createGrant(account, { ...session, key });
     },
 
     /**
@@ -57,9 +57,9 @@ export function createSessions(services: AccountServices) {
      * means that the database was restored, and works too. One further behind
      * has been copied, which ends the session for both holders.
      */
-    async refresh(refreshToken: string): Promise<Grant> {
+    async refreshSession(refreshToken: string): Promise<Grant> {
       const token = tokens.readRefreshToken(refreshToken);
-      if (!token) throw signedOut();
+      if (!token) throw createSignedOutError();
       const turn = token.turn + 1;
       const [found] = await db
         .update(sessions)
@@ -79,23 +79,25 @@ export function createSessions(services: AccountServices) {
           email: accounts.email,
         });
       if (!found) {
-        await end(refreshToken);
-        throw signedOut();
+        await revokeSession(refreshToken);
+        throw createSignedOutError();
       }
-      return grant(found, { id: found.sessionId, key: token.key, turn });
+      return createGrant(found, { id: found.sessionId, key: token.key, turn });
     },
 
     /** Reads the session too, so that an access token ends when its session does. */
-    async accountIdOf(authorization = ""): Promise<string> {
+    async getAccountId(authorization = ""): Promise<string> {
       const bearer = /^Bearer (.+)$/i.exec(authorization)?.[1];
       const sessionId = bearer && (await tokens.readAccessToken(bearer));
-      if (!sessionId) throw signedOut();
+      if (!sessionId) throw createSignedOutError();
       const [session] = await db
         .select({ accountId: sessions.accountId })
         .from(sessions)
         .where(eq(sessions.id, sessionId));
-      if (!session) throw signedOut();
+      if (!session) throw createSignedOutError();
       return session.accountId;
     },
   };
 }
+
+export type SessionStore = ReturnType<typeof createSessionStore>;

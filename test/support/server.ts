@@ -20,7 +20,7 @@ interface Options {
   database?: TestDatabase;
 }
 
-const extractCode = (text = "") => /\b\d{6}\b/.exec(text)?.[0];
+export const extractCode = (text = "") => /\b\d{6}\b/.exec(text)?.[0];
 
 /** The real server on a free loopback port, with its own database and media folder. */
 export async function startTestServer(options: Options = {}) {

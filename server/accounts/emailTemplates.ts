@@ -2,39 +2,42 @@ import { CODE_MINUTES, type CodePurpose } from "@rafta/core/accounts";
 import type { Language } from "@rafta/core/text";
 import type { Mail } from "../mail";
 
-type Letter = Omit<Mail, "to">;
+type EmailContent = Omit<Mail, "to">;
 
-interface Letters {
-  withCode(code: string): Letter;
+interface Templates {
+  withCode(code: string): EmailContent;
   /** Sent when a code would be no use. Only the address's owner learns why. */
-  withoutCode: Letter;
+  withoutCode: EmailContent;
 }
 
-const letterIn =
+const createComposer =
   (closing: string) =>
-  (subject: string, ...paragraphs: string[]): Letter => ({
+  (subject: string, ...paragraphs: string[]): EmailContent => ({
     subject,
     text: [...paragraphs, closing, "Rafta\n"].join("\n\n"),
   });
 
-const english = letterIn(
+const composeEnglish = createComposer(
   "If you did not ask for this, ignore this email. Nothing has changed.",
 );
-const turkish = letterIn(
+const composeTurkish = createComposer(
   "Bunu sen istemediysen bu e-postayı yok sayabilirsin. Hiçbir şey değişmedi.",
 );
 
-export const LETTERS: Record<Language, Record<CodePurpose, Letters>> = {
+export const EMAIL_TEMPLATES: Record<
+  Language,
+  Record<CodePurpose, Templates>
+> = {
   en: {
     signup: {
       withCode: (code) =>
-        english(
+        composeEnglish(
           "Your Rafta sign-up code",
           "Enter this code in Rafta to create your account:",
           code,
           `It works once, for ${CODE_MINUTES} minutes.`,
         ),
-      withoutCode: english(
+      withoutCode: composeEnglish(
         "You already have a Rafta account",
         "Someone asked to create a Rafta account with this address, but it already has one.",
         "Sign in with your password, or choose “Forgot password?” in the app.",
@@ -42,13 +45,13 @@ export const LETTERS: Record<Language, Record<CodePurpose, Letters>> = {
     },
     reset: {
       withCode: (code) =>
-        english(
+        composeEnglish(
           "Your Rafta password reset code",
           "Enter this code in Rafta to choose a new password:",
           code,
           `It works once, for ${CODE_MINUTES} minutes.`,
         ),
-      withoutCode: english(
+      withoutCode: composeEnglish(
         "No Rafta account has this address",
         "Someone asked to reset a Rafta password, but this address has no account.",
         "Try your other addresses, or choose “Create account” in the app.",
@@ -58,13 +61,13 @@ export const LETTERS: Record<Language, Record<CodePurpose, Letters>> = {
   tr: {
     signup: {
       withCode: (code) =>
-        turkish(
+        composeTurkish(
           "Rafta kayıt kodun",
           "Hesabını oluşturmak için bu kodu Rafta’ya gir:",
           code,
           `Kod tek kullanımlıktır ve ${CODE_MINUTES} dakika geçerlidir.`,
         ),
-      withoutCode: turkish(
+      withoutCode: composeTurkish(
         "Zaten bir Rafta hesabın var",
         "Bu adresle yeni bir Rafta hesabı açılmak istendi, ancak adres zaten bir hesaba kayıtlı.",
         "Şifrenle giriş yap ya da uygulamada “Şifremi unuttum”u seç.",
@@ -72,13 +75,13 @@ export const LETTERS: Record<Language, Record<CodePurpose, Letters>> = {
     },
     reset: {
       withCode: (code) =>
-        turkish(
+        composeTurkish(
           "Rafta şifre sıfırlama kodun",
           "Yeni bir şifre belirlemek için bu kodu Rafta’ya gir:",
           code,
           `Kod tek kullanımlıktır ve ${CODE_MINUTES} dakika geçerlidir.`,
         ),
-      withoutCode: turkish(
+      withoutCode: composeTurkish(
         "Bu adrese kayıtlı bir Rafta hesabı yok",
         "Rafta şifreni sıfırlama isteği aldık, ancak bu adrese kayıtlı bir hesap yok.",
         "Diğer adreslerini dene ya da uygulamada “Hesap oluştur”u seç.",
