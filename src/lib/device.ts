@@ -7,7 +7,7 @@ import { openArchive, type Archive } from "./archive";
 import { loadDeviceId } from "./deviceId";
 import { openKept, type Kept } from "./kept";
 import { createPhotoStore, type PhotoStore } from "./photos/photoStore";
-import { shrinkWith } from "./photos/shrink";
+import { createImageResizer } from "./photos/imageResizer";
 import { defaultCurrencySlot, deviceIdSlot, languageSlot } from "./settings";
 
 /** All that Rafta keeps on this phone. */
@@ -36,7 +36,11 @@ export async function openDevice(services: Services): Promise<Device> {
     id,
     services,
     kept,
-    photos: createPhotoStore(photoFiles, shrinkWith(documents), randomUUID),
+    photos: createPhotoStore(
+      photoFiles,
+      createImageResizer(documents),
+      randomUUID,
+    ),
     openArchive(name) {
       const archive =
         archives.get(name) ??

@@ -4,9 +4,9 @@ export type PhotoSize = "full" | "thumbnail";
 
 const LONG_EDGE: Record<PhotoSize, number> = { full: 1600, thumbnail: 480 };
 
-/** Gives an upright JPEG without metadata, no larger than `longEdge`. */
-export type Shrink = (
-  address: string,
+/** Returns an upright JPEG without metadata, no larger than `longEdge`. */
+export type ImageResizer = (
+  uri: string,
   longEdge: number,
 ) => Promise<{ bytes: Uint8Array<ArrayBuffer>; width: number; height: number }>;
 
@@ -29,11 +29,11 @@ export function photoFileName(id: string, size: PhotoSize = "full"): string {
   return size === "full" ? `${id}.jpg` : `${id}.small.jpg`;
 }
 
-function idSignal() {
+function createIdEmitter() {
   const listeners = new Set<(id: string) => void>();
   return {
-    send: (id: string) => listeners.forEach((listener) => listener(id)),
-    listen(listener: (id: string) => void) {
+    emit: (id: string) => listeners.forEach((listener) => listener(id)),
+    subscribe(listener: (id: string) => void) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
@@ -45,32 +45,41 @@ export type PhotoStore = ReturnType<typeof createPhotoStore>;
 /** The photo files of every archive on the device. */
 export function createPhotoStore(
   files: PhotoFiles,
-  shrink: Shrink,
+  resizeImage: ImageResizer,
   newId: () => string,
 ) {
-  const arrived = idSignal();
-  const missed = idSignal();
+  const arrivalEvents = createIdEmitter();
+  const missingEvents = createIdEmitter();
   const addedSinceLaunch = new Set<string>();
+  const pendingThumbnails = new Map<string, Promise<string | null>>();
 
-  async function makeThumbnail(id: string, fullAddress: string) {
-    const name = photoFileName(id, "thumbnail");
-    await files.write(
-      name,
-      (await shrink(fullAddress, LONG_EDGE.thumbnail)).bytes,
-    );
-    return files.address(name);
+  async function writeThumbnail(id: string, photoUri: string) {
+    const fileName = photoFileName(id, "thumbnail");
+    const { bytes } = await resizeImage(photoUri, LONG_EDGE.thumbnail);
+    await files.write(fileName, bytes);
+    return files.address(fileName);
   }
 
-  async function address(id: string, size: PhotoSize): Promise<string | null> {
-    const found = await files.address(photoFileName(id, size));
-    if (found) return found;
+  /** Concurrent callers share one resize. Falls back to `photoUri`, as when storage is full. */
+  function generateThumbnail(id: string, photoUri: string) {
+    const thumbnailUri =
+      pendingThumbnails.get(id) ??
+      writeThumbnail(id, photoUri)
+        .catch(() => photoUri)
+        .finally(() => pendingThumbnails.delete(id));
+    pendingThumbnails.set(id, thumbnailUri);
+    return thumbnailUri;
+  }
+
+  async function getUri(id: string, size: PhotoSize): Promise<string | null> {
+    const storedUri = await files.address(photoFileName(id, size));
+    if (storedUri) return storedUri;
     if (size === "full") {
-      missed.send(id);
+      missingEvents.emit(id);
       return null;
     }
-    // A thumbnail is made when first wanted. With no room for one, the photo itself serves.
-    const full = await address(id, "full");
-    return full && makeThumbnail(id, full).catch(() => full);
+    const photoUri = await getUri(id, "full");
+    return photoUri && generateThumbnail(id, photoUri);
   }
 
   async function remove(id: string) {
@@ -79,18 +88,18 @@ export function createPhotoStore(
   }
 
   return {
-    address,
+    address: getUri,
     remove,
-    onArrival: arrived.listen,
+    onArrival: arrivalEvents.subscribe,
     /** Reports photos that a screen wanted and the device lacks. */
-    onMissing: missed.listen,
+    onMissing: missingEvents.subscribe,
     has: async (id: string) =>
       (await files.address(photoFileName(id))) !== null,
     read: (id: string) => files.read(photoFileName(id)),
 
     /** Resizes and keeps a picture. Rejects with a `PhotoError`. */
     async add(source: string) {
-      const { bytes, width, height } = await shrink(
+      const { bytes, width, height } = await resizeImage(
         source,
         LONG_EDGE.full,
       ).catch(failAs("notAnImage"));
@@ -107,8 +116,8 @@ export function createPhotoStore(
       await files
         .write(photoFileName(id), bytes)
         .catch(failAs("storageFailed"));
-      await address(id, "thumbnail");
-      arrived.send(id);
+      await getUri(id, "thumbnail");
+      arrivalEvents.emit(id);
     },
 
     /** Removes the photos that are not needed, sparing those that an open form may hold. */
