@@ -33,6 +33,7 @@ interface AccountStore {
 interface Response {
   status: number;
   data?: unknown;
+  headers?: Record<string, string>;
 }
 
 export function createErrorResponse(
@@ -40,16 +41,21 @@ export function createErrorResponse(
 ): Response {
   return {
     status: HTTP_STATUS_BY_ERROR_CODE[error],
-    data: { error, message: error },
+    data: JSON.stringify({ error, message: error }),
+    headers: { "content-type": "application/json" },
   };
 }
 
 /** Resolves or rejects as an axios adapter does for `response`. */
 export async function settleResponse(
   config: InternalAxiosRequestConfig,
-  { status, data }: Response,
+  { status, data: body, headers = {} }: Response,
 ) {
-  const response = { status, data, config, statusText: "", headers: {} };
+  const data =
+    config.responseType === "arraybuffer" && typeof body === "string"
+      ? new TextEncoder().encode(body).buffer
+      : body;
+  const response = { status, data, config, statusText: "", headers };
   if (config.validateStatus?.(status)) return response;
   throw new AxiosError(`HTTP ${status}`, undefined, config, null, response);
 }
