@@ -1,11 +1,12 @@
 import NetInfo from "@react-native-community/netinfo";
 import { onlineManager } from "@tanstack/react-query";
+import axios from "axios";
 import { AppState } from "react-native";
 
-/** Must run before any listener is added: left alone, iOS polls a third party's address. */
+/** Must run before any listener is added, because on iOS NetInfo polls a third-party URL by default. */
 export function watchNetwork(apiUrl: string) {
   NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityUrl: axios.getUri({ baseURL: apiUrl, url: "/health" }),
     reachabilityTest: async (response) => response.ok,
   });
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
