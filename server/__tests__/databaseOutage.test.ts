@@ -1,8 +1,9 @@
 import { readFile } from "node:fs/promises";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
 import { runOnServer } from "../../dev/server/localDatabase";
-import { createItemRecord, postSync } from "../../test/support/accountData";
+import { createItem } from "../../test/support/records";
 import { startTestServer } from "../../test/support/server";
+import { postSync } from "../../test/support/syncRequests";
 import { isDatabaseOutage } from "../database";
 
 let server;
@@ -52,7 +53,7 @@ it.each([
 
 it("serves the same session and data after an outage", async () => {
   const user = await server.signUp();
-  const item = createItemRecord();
+  const item = createItem();
   await postSync(server, user, { items: [item] });
   await startOutage();
   await postSync(server, user);

@@ -7,8 +7,9 @@ import {
   onTestFinished,
 } from "vitest";
 import { z } from "zod";
-import { createItemRecord, postSync } from "../../test/support/accountData";
+import { createItem } from "../../test/support/records";
 import { startTestServer } from "../../test/support/server";
+import { postSync } from "../../test/support/syncRequests";
 
 const PRIVATE_TEXT = "confidential";
 
@@ -78,7 +79,7 @@ it.each([
 it("logs a failed item insert without the item's text", async () => {
   const user = await server.signUp();
   await rejectInserts("records");
-  const item = createItemRecord({ title: PRIVATE_TEXT, tags: [PRIVATE_TEXT] });
+  const item = createItem({ title: PRIVATE_TEXT, tags: [PRIVATE_TEXT] });
   await postSync(server, user, { items: [item] });
   expect(getLogText()).toContain("always_fails");
   expect(getLogText()).not.toContain(PRIVATE_TEXT);

@@ -16,8 +16,8 @@ import {
 import devLogins from "../../dev/logins.json";
 import { loadLogins } from "../../dev/server/logins";
 import { devSettings } from "../../dev/server/settings";
-import { createItemRecord } from "../../test/support/accountData";
 import { createEmptyDatabase } from "../../test/support/database";
+import { createItem } from "../../test/support/records";
 import { openDatabase } from "../database";
 import { startSmtpListener } from "./smtpListener";
 
@@ -98,7 +98,7 @@ describe("started on an empty database", () => {
     });
     const { accessToken } = await confirmation.json();
     const headers = { authorization: `Bearer ${accessToken}` };
-    const items = [createItemRecord()];
+    const items = [createItem()];
     await postJson("/sync", { items }, headers);
     const response = await postJson("/sync", {}, headers);
     expect(await response.json()).toMatchObject({ items });

@@ -9,26 +9,17 @@ import {
   it,
   onTestFinished,
 } from "vitest";
-import { createItemRecord, postSync } from "../../test/support/accountData";
 import {
-  createEmptyDatabase,
   createTestDatabase,
+  openEmptyDatabase,
 } from "../../test/support/database";
+import { createItem } from "../../test/support/records";
 import { startTestServer } from "../../test/support/server";
-import { migrateDatabase, openDatabase, withOwnConnection } from "../database";
+import { postSync } from "../../test/support/syncRequests";
+import { migrateDatabase, withOwnConnection } from "../database";
 
 /** One directory per release. Add one for each release, and never edit an existing one. */
 const FIXTURES_DIRECTORY = join(import.meta.dirname, "fixtures");
-
-async function openEmptyDatabase() {
-  const emptyDatabase = await createEmptyDatabase();
-  return { ...emptyDatabase, ...openDatabase(emptyDatabase.url) };
-}
-
-async function dropDatabase(database) {
-  await database.pool.end();
-  await database.drop();
-}
 
 async function readSchema({ pool }) {
   const { rows } = await pool.query(`
@@ -49,7 +40,7 @@ async function expectCurrentSchema(database) {
 
 it("migrates an empty database from several connections at once", async () => {
   const database = await openEmptyDatabase();
-  onTestFinished(() => dropDatabase(database));
+  onTestFinished(database.drop);
   await Promise.all([migrateDatabase(database), migrateDatabase(database)]);
   await expectCurrentSchema(database);
 });
@@ -84,7 +75,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
     });
     afterAll(async () => {
       await server.close();
-      await dropDatabase(server.database);
+      await server.database.drop();
     });
 
     async function signIn() {
@@ -120,7 +111,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
 
     it("stores a new account's item", async () => {
       const user = await server.signUp();
-      const items = [createItemRecord()];
+      const items = [createItem()];
       await postSync(server, user, { items });
       expect((await postSync(server, user)).json().items).toHaveLength(1);
     });

@@ -30,19 +30,25 @@ export async function createEmptyDatabase() {
   return { name, url, drop: dropDatabase };
 }
 
-/** A throwaway database, migrated and open. */
-export async function createTestDatabase() {
-  const empty = await createEmptyDatabase();
-  const database = openDatabase(empty.url);
-  await migrateDatabase(database);
+/** A throwaway database without tables, and its connection pool. */
+export async function openEmptyDatabase() {
+  const emptyDatabase = await createEmptyDatabase();
+  const connection = openDatabase(emptyDatabase.url);
   return {
-    ...empty,
-    ...database,
+    ...emptyDatabase,
+    ...connection,
     async drop() {
-      await database.pool.end();
-      await empty.drop();
+      await connection.pool.end();
+      await emptyDatabase.drop();
     },
   };
+}
+
+/** A throwaway database, migrated and open. */
+export async function createTestDatabase() {
+  const database = await openEmptyDatabase();
+  await migrateDatabase(database);
+  return database;
 }
 
 export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;

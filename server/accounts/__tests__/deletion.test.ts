@@ -1,11 +1,8 @@
 import { readdir } from "node:fs/promises";
 import { afterAll, beforeAll, expect, it } from "vitest";
-import {
-  createItemRecord,
-  postSync,
-  uploadPhoto,
-} from "../../../test/support/accountData";
+import { createItem } from "../../../test/support/records";
 import { startTestServer } from "../../../test/support/server";
+import { postSync, uploadPhoto } from "../../../test/support/syncRequests";
 import { deleteAccount, dumpRows } from "./requests";
 
 let server;
@@ -16,7 +13,9 @@ afterAll(() => server.close());
 
 async function createUserWithData() {
   const user = await server.signUp();
-  await postSync(server, user, { items: [createItemRecord()] });
+  await postSync(server, user, {
+    items: [createItem({ title: "Fire Drake" })],
+  });
   await uploadPhoto(server, user);
   return user;
 }
@@ -34,6 +33,15 @@ it("deletes every row and file of the account", async () => {
   expect((await findStoredData(user)).join()).toMatch(/Fire Drake.*\.jpg/);
   expect((await deleteAccount(server, user)).statusCode).toBe(204);
   expect(await findStoredData(user)).toEqual([]);
+});
+
+it("reports that the account exists until it is deleted", async () => {
+  const user = await server.signUp();
+  const getStatus = async () =>
+    (await server.app.inject(`/account/${user.account.id}`)).json();
+  expect(await getStatus()).toEqual({ exists: true });
+  await deleteAccount(server, user);
+  expect(await getStatus()).toEqual({ exists: false });
 });
 
 it("keeps the data of other accounts", async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { postSync } from "../../../test/support/syncRequests";
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -63,13 +64,8 @@ export function deleteAccount(server, { headers, password }) {
 
 /** Returns the status code of an empty sync that is sent with `accessToken`. */
 export async function getAccessStatus(server, { accessToken }) {
-  const response = await server.app.inject({
-    method: "POST",
-    url: "/sync",
-    headers: { authorization: `Bearer ${accessToken}` },
-    payload: {},
-  });
-  return response.statusCode;
+  const headers = { authorization: `Bearer ${accessToken}` };
+  return (await postSync(server, { headers })).statusCode;
 }
 
 /** Returns every row of every table as a "table: values" string. */
