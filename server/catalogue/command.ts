@@ -35,8 +35,12 @@ function parseCommandLine() {
       help: { type: "boolean", short: "h" },
     },
   });
+  if (values.help) {
+    console.log(USAGE);
+    process.exit(0);
+  }
   const [action, file, ...extraArguments] = positionals;
-  if (values.help || action !== "load" || !file || extraArguments.length > 0) {
+  if (action !== "load" || !file || extraArguments.length > 0) {
     exitWithError(USAGE);
   }
   // npm runs scripts in the project root, and sets INIT_CWD to the caller's directory.

@@ -36,6 +36,12 @@ describe("npm run catalogue", () => {
     expect(await lookUpCode(isbn_13[1])).toBeNull();
   });
 
+  it("prints its usage and exits with 0 for --help", () => {
+    const { status, stdout } = runCommand(["--help"]);
+    expect(status).toBe(0);
+    expect(stdout).toMatch(/^Usage:/);
+  });
+
   it.each([
     [/^Usage:/, []],
     [/^There is no file at .*connect\.csv/, ["load", "connect.csv"]],
