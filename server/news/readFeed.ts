@@ -1,3 +1,4 @@
+import { collapseWhitespace } from "@rafta/core/item";
 import { HEADLINE_LIMIT, webAddressSchema } from "@rafta/core/news";
 import { decodeHTMLStrict } from "entities";
 import { parseFeed, type MediaNs } from "feedsmith";
@@ -66,8 +67,8 @@ function entriesOf(text: string): Entry[] {
   }
 }
 
-function plainTitle({ title = "", mayBeHtml }: Entry): string {
-  // Cut first, so that the patterns below never meet a huge title.
+function extractPlainTitle({ title = "", mayBeHtml }: Entry): string {
+  // Truncated first, to bound the cost of the patterns below.
   const source = title.slice(0, HEADLINE_LIMIT * 10);
   const text = mayBeHtml
     ? decodeHTMLStrict(
@@ -76,13 +77,13 @@ function plainTitle({ title = "", mayBeHtml }: Entry): string {
           .replace(/<\/?[a-z][^<>]*>/gi, ""),
       )
     : source;
-  const line = text.replace(/[\s\p{Cc}]+/gu, " ").trim();
-  const cut =
+  const line = collapseWhitespace(text);
+  const truncatedLine =
     line.length > HEADLINE_LIMIT
       ? `${line.slice(0, HEADLINE_LIMIT - 1)}…`
       : line;
-  // PostgreSQL refuses half a surrogate pair, which either cut may leave.
-  return cut.replace(/\p{Cs}/gu, "");
+  // PostgreSQL rejects a lone surrogate, which either truncation may leave.
+  return truncatedLine.replace(/\p{Cs}/gu, "");
 }
 
 function webAddress(link: string | undefined, base: string): string | null {
@@ -102,7 +103,7 @@ export function readFeed(
   const seenAt = new Map(feed.headlines.map((h) => [h.url, h.publishedAt]));
   const byUrl = new Map<string, Headline>();
   for (const entry of entriesOf(text)) {
-    const title = plainTitle(entry);
+    const title = extractPlainTitle(entry);
     const url = webAddress(entry.link, feed.url);
     if (!title || !url || byUrl.has(url)) continue;
     const stated = Date.parse(entry.date ?? "");

@@ -24,7 +24,11 @@ export const recommendationsRoutes: Subject = async (app, { settings }) => {
   const list = await openCuratedList(
     settings.RECOMMENDATIONS_FILE,
     listSchema,
-    (err) => app.log.error({ err }, "the last good suggestions stay in use"),
+    (err) =>
+      app.log.error(
+        { err },
+        "invalid RECOMMENDATIONS_FILE; using the previous list",
+      ),
   );
 
   app.get(
