@@ -15,7 +15,7 @@ import type { Mailer } from "./mail";
 import { mediaRoutes } from "./media";
 import { newsRoutes } from "./news";
 import { recommendationsRoutes } from "./recommendations";
-import { answerError, Refusal, refuse } from "./refusals";
+import { handleError, Refusal, refuse } from "./refusals";
 import type { Settings } from "./settings";
 import { syncRoutes } from "./sync";
 
@@ -45,11 +45,11 @@ export async function buildServer(services: ServerServices) {
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES,
-    frameworkErrors: answerError,
+    frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(answerError);
+  app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) =>
     refuse(reply, "notFound", "Route not found."),
   );

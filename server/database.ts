@@ -13,7 +13,7 @@ export interface Database {
 }
 
 /** A lost connection also fails the query that was using it, which is where it is reported. */
-function outliveLostConnection() {}
+function ignoreConnectionError() {}
 
 export function openDatabase(url: string): Database {
   const pool = new Pool({
@@ -21,8 +21,8 @@ export function openDatabase(url: string): Database {
     connectionTimeoutMillis: 5000,
     keepAlive: true,
   });
-  pool.on("error", outliveLostConnection);
-  pool.on("connect", (client) => client.on("error", outliveLostConnection));
+  pool.on("error", ignoreConnectionError);
+  pool.on("connect", (client) => client.on("error", ignoreConnectionError));
 
   const db = drizzle({ client: pool });
   // On a pool, drizzle never returns a connection whose BEGIN failed, so a few
@@ -39,7 +39,7 @@ export function openDatabase(url: string): Database {
 }
 
 /** The connection is closed afterwards, which frees any advisory lock it took. */
-export async function withOwnConnection<T>(
+export async function withDedicatedConnection<T>(
   pool: Pool,
   work: (client: PoolClient) => Promise<T>,
 ): Promise<T> {
@@ -53,7 +53,7 @@ export async function withOwnConnection<T>(
 
 /** Safe to call from several processes at once. */
 export function migrateDatabase({ pool }: Database): Promise<void> {
-  return withOwnConnection(pool, async (client) => {
+  return withDedicatedConnection(pool, async (client) => {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
     await migrate(drizzle({ client }), {
       migrationsFolder: fileURLToPath(new URL("migrations", import.meta.url)),
@@ -62,7 +62,7 @@ export function migrateDatabase({ pool }: Database): Promise<void> {
 }
 
 /** The driver's own error, without drizzle's wrapper, whose message lists the query's values. */
-export function withoutQuery(error: unknown): unknown {
+export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
@@ -77,7 +77,7 @@ const DRIVER_ERROR_MESSAGE =
   /^(Connection terminated|timeout (expired|exceeded)|Client .* not queryable)/;
 
 export function isDatabaseOutage(wrappedError: unknown): boolean {
-  const error = withoutQuery(wrappedError);
+  const error = unwrapQueryError(wrappedError);
   if (error instanceof AggregateError) {
     return error.errors.some(isDatabaseOutage);
   }

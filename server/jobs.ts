@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { FastifyBaseLogger } from "fastify";
 import type { Pool } from "pg";
-import { withOwnConnection } from "./database";
+import { withDedicatedConnection } from "./database";
 
 export interface Job {
   name: string;
@@ -21,7 +21,7 @@ export function createJobs(pool: Pool, log: FastifyBaseLogger) {
     const job = jobs.get(name);
     if (!job) throw new Error(`No job is named ${name}.`);
     const lockKey = `job ${name}`;
-    await withOwnConnection(pool, async (client) => {
+    await withDedicatedConnection(pool, async (client) => {
       const { rows } = await client.query<{ locked: boolean }>(
         "select pg_try_advisory_lock(hashtext($1)) as locked",
         [lockKey],

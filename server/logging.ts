@@ -1,7 +1,7 @@
 import type { FastifyRequest } from "fastify";
 import { DatabaseError } from "pg";
 import { ZodError } from "zod";
-import { withoutQuery } from "./database";
+import { unwrapQueryError } from "./database";
 
 /** Parsers quote the text they could not read, as does PostgreSQL in a data exception. */
 function quotesItsInput(error: Error): boolean {
@@ -20,7 +20,7 @@ interface LoggedError {
 }
 
 function describeError(thrown: unknown): LoggedError {
-  const error = withoutQuery(thrown);
+  const error = unwrapQueryError(thrown);
   if (!(error instanceof Error)) {
     return { type: typeof error, message: "", stack: "" };
   }

@@ -39,11 +39,11 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (statusCode === 415) return new Refusal("unsupportedType", message);
   if (statusCode < 500) return new Refusal("invalid", message);
   return isDatabaseOutage(error)
-    ? new Refusal("unavailable", "The database is away. Try again soon.", 5)
+    ? new Refusal("unavailable", "The database is unreachable.", 5)
     : new Refusal("failed", "The server could not finish this request.");
 }
 
-export function answerError(
+export function handleError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,

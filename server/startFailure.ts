@@ -1,9 +1,9 @@
 import { DatabaseError } from "pg";
-import { isDatabaseOutage, withoutQuery } from "./database";
+import { isDatabaseOutage, unwrapQueryError } from "./database";
 
 /** One line on why a server or a command could not start. */
 export function describeStartFailure(thrown: unknown): string {
-  const error = withoutQuery(thrown);
+  const error = unwrapQueryError(thrown);
   if (error instanceof AggregateError) {
     return describeStartFailure(error.errors[0]);
   }

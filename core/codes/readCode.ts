@@ -30,13 +30,13 @@ const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 /** The add-on's length, by the length of the whole code. */
 const ADD_ON_LENGTHS: Record<number, number> = { 14: 2, 15: 2, 17: 5, 18: 5 };
 
-function plain(text: string): string {
+function normalizeInput(text: string): string {
   return text.normalize("NFKC").replace(INVISIBLE, "").trim();
 }
 
 function barcodeDigits(text: string): string | null {
   if (BARCODE.test(text)) return text;
-  const digits = plain(text)
+  const digits = normalizeInput(text)
     .toUpperCase()
     .replace(LABEL, "")
     .replace(/(\d\s*)\+(?=\s*\d)/, "$1")
@@ -89,7 +89,7 @@ export function readCode(input: string): Code {
 function productKeyOf({ kind, gtin13, code }: Code): string {
   if (kind !== "other") return gtin13 ?? code;
   // Breaks are kept, since SV1-25 and SV12-5 are two cards.
-  return caseless(plain(code)).replace(SEPARATORS, "-");
+  return caseless(normalizeInput(code)).replace(SEPARATORS, "-");
 }
 
 /** The GTIN-13 without any add-on, else the tidied text. */

@@ -1,5 +1,10 @@
 import { caseless } from "../text";
-import { betweenValue, counterOf, spell, type Counter } from "./counter";
+import {
+  parseIrregularNumber,
+  parseCounter,
+  formatCounter,
+  type Counter,
+} from "./counter";
 import { RUN_LIMIT } from "./run";
 
 /** Consecutive numbers with one prefix. A variant such as "7A" holds the place of 7. */
@@ -13,7 +18,7 @@ const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
 function runsOf(numbers: readonly string[]): Run[] {
   const counted = numbers
-    .flatMap((number) => counterOf(number) ?? [])
+    .flatMap((number) => parseCounter(number) ?? [])
     .map((counter) => ({ counter, family: caseless(counter.prefix) }))
     .sort(
       (a, b) =>
@@ -32,7 +37,8 @@ function runsOf(numbers: readonly string[]): Run[] {
 }
 
 function describeRun({ first, last }: Run): string {
-  const bare = (end: Counter) => spell({ ...end, suffix: "" }, end.value);
+  const bare = (end: Counter) =>
+    formatCounter({ ...end, suffix: "" }, end.value);
   return first.value === last.value
     ? bare(first) + first.suffix.replace(/\/.*/, "")
     : `${bare(first)}–${bare(last)}`;
@@ -45,9 +51,12 @@ export function describeRuns(numbers: readonly string[]): string {
     place: run.family ? Number.MAX_VALUE : run.first.value,
   }));
   const others = [...new Set(numbers)]
-    .filter((number) => !counterOf(number))
+    .filter((number) => !parseCounter(number))
     .sort(compareText)
-    .map((text) => ({ text, place: betweenValue(text) ?? Number.MAX_VALUE }));
+    .map((text) => ({
+      text,
+      place: parseIrregularNumber(text) ?? Number.MAX_VALUE,
+    }));
   return [...runs, ...others]
     .sort((a, b) => a.place - b.place)
     .map(({ text }) => text)
@@ -67,7 +76,7 @@ export function missingNumbers(
       const style = { ...below.last, suffix: setSize };
       let value = style.value + 1;
       while (value < run.first.value && missing.length < limit) {
-        missing.push(spell(style, value++));
+        missing.push(formatCounter(style, value++));
       }
     }
     below = run;
@@ -77,7 +86,7 @@ export function missingNumbers(
 
 /** Equal for two spellings of one number: "25", "025" and "025/165", but not "25A". */
 export function numberKey(number: string): string {
-  const counter = counterOf(number);
+  const counter = parseCounter(number);
   if (!counter) return caseless(number);
   const variant = counter.suffix.replace(/\/.*/, "");
   return caseless(`${counter.prefix}${counter.value}${variant}`);

@@ -1,4 +1,4 @@
-import { counterOf, spell, type Counter } from "./counter";
+import { parseCounter, formatCounter, type Counter } from "./counter";
 
 export const RUN_LIMIT = 500;
 
@@ -12,10 +12,10 @@ export type ParsedRun =
 const LONGEST_PART = 40;
 
 /** "1-20", "001-045/165", "TG01-TG30" and "OP01-001-020", but not the card "CON-15". */
-function rangeIn(part: string): { from: Counter; last: number } | null {
+function parseRange(part: string): { from: Counter; last: number } | null {
   for (const { index } of part.matchAll(/-/g)) {
-    const from = counterOf(part.slice(0, index));
-    const to = counterOf(part.slice(index + 1));
+    const from = parseCounter(part.slice(0, index));
+    const to = parseCounter(part.slice(index + 1));
     if (!from || !to || to.suffix.includes("-")) continue;
     const samePrefix =
       from.prefix === to.prefix ||
@@ -50,13 +50,13 @@ export function parseRun(text: string): ParsedRun {
       ({ ok: false, problem, part: part.slice(0, LONGEST_PART) }) as const;
     if (part.length > LONGEST_PART) return refusal("unreadable");
 
-    const range = rangeIn(part);
+    const range = parseRange(part);
     if (range) {
       const { from, last } = range;
       if (last < from.value) return refusal("backwards");
       if (last - from.value >= RUN_LIMIT) return refusal("tooMany");
       for (let value = from.value; value <= last; value++) {
-        numbers.add(spell(from, value));
+        numbers.add(formatCounter(from, value));
       }
     } else if (isOneNumber(part)) numbers.add(part);
     else return refusal("unreadable");

@@ -26,7 +26,7 @@ export function withDatabaseName(url: string, name: string): string {
   return url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
-async function runAt(url: string, statement: string) {
+async function runStatement(url: string, statement: string) {
   const client = new Client({
     connectionString: url,
     connectionTimeoutMillis: 5000,
@@ -40,13 +40,13 @@ async function runAt(url: string, statement: string) {
 }
 
 /** For statements about a database, which cannot be run from inside it. */
-export function runOnServer(url: string, statement: string) {
-  return runAt(withDatabaseName(url, "postgres"), statement);
+export function runMaintenanceStatement(url: string, statement: string) {
+  return runStatement(withDatabaseName(url, "postgres"), statement);
 }
 
 export function createDatabase(url: string) {
   const { database = "" } = new Client(url);
-  return runOnServer(
+  return runMaintenanceStatement(
     url,
     `create database ${escapeIdentifier(database)} template template0 encoding 'UTF8'`,
   );
@@ -54,7 +54,7 @@ export function createDatabase(url: string) {
 
 export async function createDatabaseIfMissing(url: string) {
   try {
-    await runAt(url, "select 1");
+    await runStatement(url, "select 1");
   } catch (error) {
     const isMissing =
       error instanceof DatabaseError && error.code === NO_SUCH_DATABASE;

@@ -3,7 +3,7 @@ import { fastify } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import { lookupRoute } from "../../server/catalogue/lookupRoute";
 import type { CatalogueEntry } from "../../server/catalogue/tables";
-import { answerError, refuse } from "../../server/refusals";
+import { handleError, refuse } from "../../server/refusals";
 import { readSampleCatalogue } from "../server/catalogue";
 import { CORS_OPTIONS } from "../server/cors";
 
@@ -23,7 +23,7 @@ export async function buildLookupStandIn() {
   const entries = await readSampleEntries();
   const app = fastify({ forceCloseConnections: true });
   app.setValidatorCompiler(validatorCompiler);
-  app.setErrorHandler(answerError);
+  app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) =>
     refuse(reply, "unavailable", "Only /lookup is served without PostgreSQL."),
   );

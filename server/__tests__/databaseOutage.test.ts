@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
-import { runOnServer } from "../../dev/server/localDatabase";
+import { runMaintenanceStatement } from "../../dev/server/localDatabase";
 import { createItem } from "../../test/support/records";
 import { startTestServer } from "../../test/support/server";
 import { postSync } from "../../test/support/syncRequests";
@@ -15,7 +15,7 @@ afterAll(() => server.close());
 /** Affects only this file's own database. */
 function terminateConnections() {
   const { url, name } = server.database;
-  return runOnServer(
+  return runMaintenanceStatement(
     url,
     `select pg_terminate_backend(pid, 5000) from pg_stat_activity
      where datname = '${name}' and usename = current_user`,
@@ -24,7 +24,7 @@ function terminateConnections() {
 
 function setConnectionsAllowed(isAllowed) {
   const { url, name } = server.database;
-  return runOnServer(
+  return runMaintenanceStatement(
     url,
     `alter database ${name} allow_connections ${isAllowed}`,
   );

@@ -16,7 +16,7 @@ import {
 import { createItem } from "../../test/support/records";
 import { startTestServer } from "../../test/support/server";
 import { postSync } from "../../test/support/syncRequests";
-import { migrateDatabase, withOwnConnection } from "../database";
+import { migrateDatabase, withDedicatedConnection } from "../database";
 
 /** One directory per release. Add one for each release, and never edit an existing one. */
 const FIXTURES_DIRECTORY = join(import.meta.dirname, "fixtures");
@@ -57,7 +57,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))(
     beforeAll(async () => {
       const database = await openEmptyDatabase();
       // The dump changes session settings, so its connection must not be reused.
-      await withOwnConnection(database.pool, (client) =>
+      await withDedicatedConnection(database.pool, (client) =>
         client.query(readFileSync(getPath("database.sql"), "utf8")),
       );
       await migrateDatabase(database);

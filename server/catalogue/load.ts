@@ -1,7 +1,7 @@
 import { pipeline } from "node:stream/promises";
 import type { Pool } from "pg";
 import { from as copyFrom } from "pg-copy-streams";
-import { withOwnConnection } from "../database";
+import { withDedicatedConnection } from "../database";
 import type { ParsedRow } from "./entry";
 
 export interface ReadReport {
@@ -127,7 +127,7 @@ export function loadCatalogue(
   onMergeStart?: (report: ReadReport) => void,
 ): Promise<LoadReport> {
   // Closing the connection rolls back an unfinished transaction.
-  return withOwnConnection(pool, async (client) => {
+  return withDedicatedConnection(pool, async (client) => {
     const report: ReadReport = { rowCount: 0, skippedByReason: new Map() };
     await client.query(BEGIN_LOAD);
     await pipeline(

@@ -4,7 +4,7 @@ import {
   createDatabase,
   describeLocalFailure,
   devDatabaseUrl,
-  runOnServer,
+  runMaintenanceStatement,
   withDatabaseName,
 } from "../../dev/server/localDatabase";
 import { migrateDatabase, openDatabase } from "../../server/database";
@@ -19,12 +19,12 @@ export async function createEmptyDatabase() {
 
   // WITH (FORCE) fails for a non-superuser while an autovacuum worker is connected.
   async function dropDatabase() {
-    await runOnServer(
+    await runMaintenanceStatement(
       url,
       `select pg_terminate_backend(pid) from pg_stat_activity
        where datname = '${name}' and usename = current_user`,
     );
-    await runOnServer(url, `drop database ${name}`);
+    await runMaintenanceStatement(url, `drop database ${name}`);
   }
 
   return { name, url, drop: dropDatabase };

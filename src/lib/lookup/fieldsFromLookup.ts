@@ -9,37 +9,41 @@ import type { LookupResult } from "@rafta/core/lookup";
 import type { Language } from "@rafta/core/text";
 import { asVolume, namingFields } from "./naming";
 
-interface Asked {
+interface LookupRequest {
   code: string;
   type: ItemType;
   language: Language;
 }
 
-function issueInCode({ code, type }: Asked): string | null {
+function issueInCode({ code, type }: LookupRequest): string | null {
   const addOn = type === "comic" ? comicAddOn(code) : null;
   return addOn?.isCertain ? addOn.issue : null;
 }
 
-function titleOf(result: LookupResult, number: string | null, asked: Asked) {
+function titleOf(
+  result: LookupResult,
+  number: string | null,
+  request: LookupRequest,
+) {
   if (!number) return result.title;
   const namesOnlySeries = !result.number && result.title === result.series;
   const wouldLoseNumber =
-    asked.type === "manga" &&
+    request.type === "manga" &&
     asVolume(number) === null &&
     !result.title.includes(number);
   return namesOnlySeries || wouldLoseNumber
-    ? composeTitle(asked.type, result.title, number, asked.language)
+    ? composeTitle(request.type, result.title, number, request.language)
     : result.title;
 }
 
 /** What a match can fill in: never the code or type, and nothing that could not be saved. */
 export function fieldsFromLookup(
   result: LookupResult,
-  asked: Asked,
+  request: LookupRequest,
 ): Partial<ItemFields> {
-  const number = result.number ?? issueInCode(asked);
-  const fields = namingFields(asked.type, {
-    title: titleOf(result, number, asked),
+  const number = result.number ?? issueInCode(request);
+  const fields = namingFields(request.type, {
+    title: titleOf(result, number, request),
     series: result.series,
     maker: result.publisher,
     number,
