@@ -34,9 +34,10 @@ export function namingFields(
   if (title) fields.title = title;
   if (series) fields[layout.series] = series;
   if (maker && layout.maker) fields[layout.maker] = maker;
-  if (number && layout.number === "volume") {
+  if (!number) return fields;
+  if (layout.number === "volume") {
     const volume = asVolume(number);
     if (volume !== null) fields.volume = volume;
-  } else if (number && layout.number) fields[layout.number] = number;
+  } else if (layout.number) fields[layout.number] = number;
   return fields;
 }
