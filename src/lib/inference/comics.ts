@@ -36,15 +36,16 @@ export function collectComicEvidence(
   ].filter((item) => item.type === "comic");
   const seriesNames = issues.map(seriesName);
   const addOn = comicAddOn(code);
+  const { maker, likelyMakers } = inferMaker(shelf, gtin13, "comic");
   return {
     sure: {
       series: unanimous(seriesNames),
       number: addOn?.isCertain ? addOn.issue : null,
       // An imprint shares its parent's prefix, so the series' own publisher takes precedence.
-      maker:
-        unanimous(issues.map(makerOf)) ?? inferMaker(shelf, gtin13, "comic"),
+      maker: unanimous(issues.map(makerOf)) ?? maker,
     },
     likelySeries: distinct(seriesNames),
     likelyNumbers: addOn ? [addOn.issue] : [],
+    likelyMakers,
   };
 }

@@ -15,6 +15,7 @@ export interface Evidence {
   sure: Naming;
   likelySeries: string[];
   likelyNumbers: string[];
+  likelyMakers: string[];
 }
 
 export const seriesName = (item: ItemFields) => seriesOf(item)?.name ?? null;
@@ -39,8 +40,14 @@ export function unanimous(values: readonly (string | null)[]): string | null {
   return other === undefined ? only : null;
 }
 
-export function majority(values: readonly (string | null)[]): string | null {
-  const [leader, ...rest] = tally(values);
-  const against = rest.reduce((sum, { count }) => sum + count, 0);
-  return leader && leader.count > against ? leader.value : null;
+/** The value that at least `minShare` of the non-null `values` have. */
+export function findDominantValue(
+  values: readonly (string | null)[],
+  minShare: number,
+): string | null {
+  const counts = tally(values);
+  const totalCount = counts.reduce((sum, { count }) => sum + count, 0);
+  return (
+    counts.find(({ count }) => count / totalCount >= minShare)?.value ?? null
+  );
 }

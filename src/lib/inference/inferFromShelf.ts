@@ -14,7 +14,7 @@ import { collectComicEvidence, seriesDigits } from "./comics";
 import { seriesName, unanimous, type Evidence, type Shelf } from "./evidence";
 import { collectNeighbourEvidence } from "./neighbours";
 
-const CHIPS_A_FIELD = 3;
+const MAX_CHIPS_PER_FIELD = 3;
 
 export interface Inference {
   /** Safe to take in one tap. */
@@ -28,7 +28,7 @@ function collectEvidence(shelf: Shelf, code: string, type: ItemType): Evidence {
   const digits = type === "comic" ? seriesDigits(read) : null;
   if (digits) return collectComicEvidence(shelf, digits, code);
   if (read.gtin13) return collectNeighbourEvidence(shelf, read.gtin13, type);
-  return { sure: {}, likelySeries: [], likelyNumbers: [] };
+  return { sure: {}, likelySeries: [], likelyNumbers: [], likelyMakers: [] };
 }
 
 /** The naming of the existing items with `code`, if it identifies one product and they agree on a title. */
@@ -66,15 +66,16 @@ export function inferFromShelf(
     title: sure.title ?? composedTitle,
   });
 
-  const chipsFor = (field: TypeField | null, values: string[]) =>
+  const createChips = (field: TypeField | null, values: string[]) =>
     field && !(field in card)
-      ? values.slice(0, CHIPS_A_FIELD).map((value) => ({ field, value }))
+      ? values.slice(0, MAX_CHIPS_PER_FIELD).map((value) => ({ field, value }))
       : [];
   return {
     card: Object.keys(card).length ? card : null,
     chips: [
-      ...chipsFor(TYPE_LAYOUTS[type].series, evidence.likelySeries),
-      ...chipsFor(TYPE_LAYOUTS[type].number, evidence.likelyNumbers),
+      ...createChips(TYPE_LAYOUTS[type].series, evidence.likelySeries),
+      ...createChips(TYPE_LAYOUTS[type].number, evidence.likelyNumbers),
+      ...createChips(TYPE_LAYOUTS[type].maker, evidence.likelyMakers),
     ],
   };
 }

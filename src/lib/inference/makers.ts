@@ -7,15 +7,18 @@ import {
 } from "@rafta/core/item";
 import type { Listing } from "../archive/types";
 import prefixesByMaker from "./makers.json";
-import { majority, type Shelf } from "./evidence";
+import { distinct, findDominantValue, type Shelf } from "./evidence";
 
-/** Enough to find a majority, at the same cost under a prefix of any size. */
-const SAMPLE_SIZE = 41;
+/** Bounds the cost under a prefix with many items. */
+const SAMPLE_SIZE = 40;
+
+/** Below this, the prefix is shared by several makers or brands, as Mattel's is. */
+const MIN_AGREEMENT = 0.95;
 
 /** Newsstand prefixes that appear on the comics of several publishers. */
 const DISTRIBUTOR_PREFIXES = ["0070989", "0074470"];
 
-function sample(listing: Listing<ItemFields>): ItemFields[] {
+function sampleItems(listing: Listing<ItemFields>): ItemFields[] {
   if (listing.length <= SAMPLE_SIZE) return listing.slice(0, listing.length);
   return Array.from({ length: SAMPLE_SIZE }, (_, step) => {
     const index = Math.floor((step * listing.length) / SAMPLE_SIZE);
@@ -23,9 +26,9 @@ function sample(listing: Listing<ItemFields>): ItemFields[] {
   }).flat();
 }
 
-function findMakerInArchive(shelf: Shelf, gtin13: string, type: ItemType) {
+function listMakersWithPrefix(shelf: Shelf, gtin13: string, type: ItemType) {
   const prefix = makerPrefix(gtin13);
-  if (!prefix || DISTRIBUTOR_PREFIXES.includes(prefix)) return null;
+  if (!prefix || DISTRIBUTOR_PREFIXES.includes(prefix)) return [];
   const items = shelf.findItemsInProductRange(
     prefix.padEnd(13, "0"),
     prefix.padEnd(13, "9"),
@@ -35,11 +38,11 @@ function findMakerInArchive(shelf: Shelf, gtin13: string, type: ItemType) {
     TYPE_LAYOUTS[type].maker === "publisher"
       ? TYPE_LAYOUTS[item.type].maker === "publisher"
       : item.type === type;
-  return majority(sample(items).filter(isComparable).map(makerOf));
+  return sampleItems(items).filter(isComparable).map(makerOf);
 }
 
 /** No prefix in the table starts with another, so the first match is the only one. */
-function knownMaker(gtin13: string): string | null {
+function findMakerInTable(gtin13: string): string | null {
   const match = Object.entries(prefixesByMaker).find(([, prefixes]) =>
     prefixes.some((prefix) => gtin13.startsWith(prefix)),
   );
@@ -48,5 +51,11 @@ function knownMaker(gtin13: string): string | null {
 
 /** The spelling in the user's items takes precedence over makers.json. */
 export function inferMaker(shelf: Shelf, gtin13: string, type: ItemType) {
-  return findMakerInArchive(shelf, gtin13, type) ?? knownMaker(gtin13);
+  const makers = listMakersWithPrefix(shelf, gtin13, type);
+  const likelyMakers = distinct(makers);
+  const maker =
+    likelyMakers.length > 0
+      ? findDominantValue(makers, MIN_AGREEMENT)
+      : findMakerInTable(gtin13);
+  return { maker, likelyMakers };
 }

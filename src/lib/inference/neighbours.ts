@@ -70,14 +70,16 @@ export function collectNeighbourEvidence(
   const nearest = neighbours.filter(
     ({ offset }) => Math.abs(offset) <= maxOffset,
   );
+  const { maker, likelyMakers } = inferMaker(shelf, gtin13, type);
   return {
     sure: {
       ...(type === "manga" && volumeInStep(neighbours)),
-      maker: inferMaker(shelf, gtin13, type),
+      maker,
     },
     likelySeries: distinct([
       ...new Set(nearest.map(({ item }) => seriesName(item))),
     ]),
     likelyNumbers: [],
+    likelyMakers,
   };
 }

@@ -114,11 +114,10 @@ describe("books", () => {
     });
   });
 
-  test("the publisher is the majority under the true registrant", async () => {
+  test("the publisher is that of the items under the true registrant", async () => {
     const items = [
       createManga("A", 1, createIsbn(11), { publisher: "GŞ" }),
       createManga("B", 1, createIsbn(12), { publisher: "GŞ" }),
-      createManga("C", 1, createIsbn(13), { publisher: "Typo" }),
       ...[11, 12, 13].map((serial) =>
         createManga("D", 1, withCheckDigit(`9786257591${serial}`), {
           publisher: "Next door",
@@ -149,6 +148,33 @@ describe("makers", () => {
     expect(await inferFields(items, code, "model_car")).toEqual({
       card: { brand: "Hot Wheels" },
       chips: [{ field: "series", value: "Mainline" }],
+    });
+  });
+
+  const createCars = (brands) =>
+    brands.map((brand, index) => ({
+      type: "model_car",
+      title: "Car",
+      brand,
+      code: withCheckDigit(`887961${10_000 + index}`),
+    }));
+
+  test("brands that share a prefix are chips, the most frequent first", async () => {
+    const items = createCars(["Matchbox", "Hot Wheels", "Hot Wheels"]);
+    expect(await inferFields(items, "887961189599", "model_car")).toEqual({
+      card: null,
+      chips: [
+        { field: "brand", value: "Hot Wheels" },
+        { field: "brand", value: "Matchbox" },
+      ],
+    });
+  });
+
+  test("one misspelled brand in twenty does not remove the brand from the card", async () => {
+    const items = createCars(["Hot Whels", ...Array(19).fill("Hot Wheels")]);
+    expect(await inferFields(items, "887961189599", "model_car")).toEqual({
+      card: { brand: "Hot Wheels" },
+      chips: [],
     });
   });
 
