@@ -7,8 +7,34 @@ const whole = (min: number, max: number) => {
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 };
 
+/** PostgreSQL's `user@/name` form has no host, which `URL` requires. */
+const databaseUrl = text
+  .regex(/^postgres(ql)?:\/\//, {
+    error: "must begin postgres://",
+    abort: true,
+  })
+  .refine(
+    (url) => URL.canParse(url.replace("@/", "@localhost/")),
+    "must be a valid URL, with special characters in the password percent-encoded",
+  );
+
+const proxyAddress = z.union([
+  z.enum(["loopback", "linklocal", "uniquelocal"]),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxyList = text.refine(
+  (list) =>
+    list
+      .split(",")
+      .every((entry) => proxyAddress.safeParse(entry.trim()).success),
+  "must be comma-separated IP addresses or CIDR ranges",
+);
+
 export const settingsSchema = z.object({
-  DATABASE_URL: text.regex(/^postgres(ql)?:\/\//, "must begin postgres://"),
+  DATABASE_URL: databaseUrl,
   TOKEN_SECRET: secret,
   PASSWORD_PEPPER: secret.optional(),
   MEDIA_DIR: text,
@@ -17,7 +43,7 @@ export const settingsSchema = z.object({
   RECOMMENDATIONS_FILE: text.optional(),
   HOST: text.default("127.0.0.1"),
   PORT: whole(0, 65_535).default(4000),
-  TRUSTED_PROXIES: text.default("loopback"),
+  TRUSTED_PROXIES: proxyList.default("loopback"),
   REQUESTS_PER_MINUTE: whole(1, 1e9).default(1200),
   ACCOUNT_ATTEMPTS_PER_HOUR: whole(1, 1e9).default(100),
   LOG_LEVEL: z

@@ -24,6 +24,8 @@ it.each(Object.keys(REQUIRED_SETTINGS))("has no default for %s", (name) => {
 
 it.each([
   ["DATABASE_URL", "mysql://user:password@localhost/rafta"],
+  ["DATABASE_URL", "postgres://user:pass/word@localhost/rafta"],
+  ["TRUSTED_PROXIES", "proxy.example"],
   ["TOKEN_SECRET", "x".repeat(31)],
   ["SMTP_URL", "localhost:25"],
   ["SMTP_URL", "smtp://user:pass/word@localhost"],
@@ -35,6 +37,14 @@ it.each([
   const parseInvalidSettings = () => parseSettings({ [name]: value });
   expect(parseInvalidSettings).toThrow(`${name} must`);
   expect(parseInvalidSettings).not.toThrow(value);
+});
+
+it.each([
+  ["DATABASE_URL", "postgres://rafta@/rafta?host=/var/run/postgresql"],
+  ["DATABASE_URL", "postgresql://user:pass%2Fword@localhost:5433/rafta"],
+  ["TRUSTED_PROXIES", "loopback, 192.0.2.1,2001:db8::/32"],
+])("accepts %s=%s", (name, value) => {
+  expect(parseSettings({ [name]: value })[name]).toBe(value);
 });
 
 it("defaults HOST to loopback in production and development", () => {
