@@ -44,4 +44,5 @@ export async function eraseDevice(
   }
   await device.photos.erase();
   await device.kept.erase(retainedSlots);
+  await device.services.documents.clearCache();
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { beforeEach, describe, expect, test } from "vitest";
+import { beforeEach, describe, expect, test, vi } from "vitest";
 import { z } from "zod";
 import { slot } from "@/lib/kept";
 import {
@@ -130,4 +130,10 @@ test("erasing the device leaves no item, account or photo in storage", async () 
     new RegExp(`${item.id}|${item.title}|example.com`),
   );
   expect(await services.photoFiles.names()).toEqual([]);
+});
+
+test("erasing the device clears the cached exports and photo copies", async () => {
+  const clearCache = vi.spyOn(device.services.documents, "clearCache");
+  await eraseDevice(device, []);
+  expect(clearCache).toHaveBeenCalledOnce();
 });
