@@ -1,9 +1,5 @@
 import { codeKey, isSeriesCode, readCode, sharedBy } from "@rafta/core/codes";
-import {
-  ITEM_LIMITS,
-  normalizeFieldText,
-  type ItemType,
-} from "@rafta/core/item";
+import { ITEM_LIMITS, normalizeFieldText } from "@rafta/core/item";
 import type { CatalogueEntry } from "./tables";
 
 /** An operator's own file outranks a comics database, which outranks a general one. */
