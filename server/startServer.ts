@@ -30,7 +30,7 @@ export async function startServer(
     await database.pool.end();
   }
 
-  // npm and tsx both forward signals, so one Ctrl-C can arrive several times.
+  // npm forwards signals, so one Ctrl-C can arrive twice.
   let shutdown: Promise<void> | undefined;
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, () => {

@@ -35,9 +35,9 @@ afterAll(async () => {
   await rm(mediaDirectory, { recursive: true });
 });
 
-/** Runs server/main.ts in a child process. `overrides` replace valid settings. */
+/** Runs `npm run server` in a child process. `overrides` replace valid settings. */
 function spawnServer(overrides = {}) {
-  const child = spawn(process.execPath, ["--import", "tsx", "server/main.ts"], {
+  const child = spawn("npm", ["run", "--silent", "server"], {
     env: {
       ...process.env,
       DATABASE_URL: database.url,
