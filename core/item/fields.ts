@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { STORED_AMOUNT } from "../money/amounts";
 import { caseless } from "../text";
 import {
   CODE_TYPES,
@@ -23,11 +24,7 @@ export const ITEM_LIMITS = {
 
 const line = z.string().min(1).max(ITEM_LIMITS.line).nullable();
 
-/** Always two decimals, and small enough that cents times quantity is a safe integer. */
-const amount = z
-  .string()
-  .regex(/^(0|[1-9]\d{0,8})\.\d\d$/)
-  .nullable();
+const amount = z.string().regex(STORED_AMOUNT).nullable();
 
 const calendarDate = z.union([
   z.string().regex(/^\d{4}(-(0[1-9]|1[0-2]))?$/),

@@ -11,5 +11,5 @@ export function splitTags(text: string): string[] {
 /** Drops tags that differ only in case from an earlier one. */
 export function distinctTags(tags: readonly string[]): string[] {
   const keys = tags.map(caseless);
-  return tags.filter((tag, index) => keys.indexOf(caseless(tag)) === index);
+  return tags.filter((_, index) => keys.indexOf(keys[index]!) === index);
 }

@@ -1,3 +1,6 @@
+/** An amount as stored: two decimals, and small enough that cents times quantity is a safe integer. */
+export const STORED_AMOUNT = /^(?:0|[1-9]\d{0,8})\.\d\d$/;
+
 /** An amount with two decimals, as a whole number of cents. */
 export function toCents(amount: string): number {
   return Number(amount.replace(".", ""));

@@ -64,17 +64,20 @@ export function currencySign(currency: string): string {
   return TABLE[currency]?.sign ?? currency;
 }
 
+function hasSpelling(currency: string, spelling: string): boolean {
+  return TABLE[currency]?.spellings?.includes(spelling) ?? false;
+}
+
 /**
  * The currency that a typed sign or code names, or null when it is unknown or
  * could be several. To someone pricing in Canadian dollars, "$" means those.
  */
 export function currencyOfSign(text: string, inUse?: string): string | null {
-  const written = text.toUpperCase();
-  if (written === inUse || CURRENCIES.includes(written)) return written;
-  const spelled = CURRENCIES.filter((code) =>
-    TABLE[code]?.spellings?.includes(written),
-  );
-  if (inUse && spelled.includes(inUse)) return inUse;
-  const signed = CURRENCIES.find((code) => TABLE[code]?.sign === written);
-  return signed ?? (spelled.length === 1 ? spelled[0] : null) ?? null;
+  const sign = text.toUpperCase();
+  if (sign === inUse || sign in TABLE) return sign;
+  if (inUse && hasSpelling(inUse, sign)) return inUse;
+  const signOwner = CURRENCIES.find((code) => TABLE[code]?.sign === sign);
+  if (signOwner) return signOwner;
+  const candidates = CURRENCIES.filter((code) => hasSpelling(code, sign));
+  return candidates.length === 1 ? candidates[0]! : null;
 }

@@ -1,3 +1,4 @@
+import { STORED_AMOUNT } from "./amounts";
 import { currencyOfSign } from "./currencies";
 
 export type DecimalMark = "." | ",";
@@ -44,6 +45,9 @@ export function parseAmount(
   text: string,
   { decimalMark, currency: inUse }: AmountOptions,
 ): ParsedAmount {
+  if (STORED_AMOUNT.test(text))
+    return { ok: true, amount: text, currency: null };
+
   // Japanese keyboards type full-width digits and signs.
   const tidy = text
     .replace(/[\uff00-\uffef]/g, (wide) => wide.normalize("NFKC"))

@@ -25,7 +25,7 @@ export type Stamps = z.infer<typeof stampsSchema>;
 export const itemSchema = stampsSchema.extend(itemFieldsSchema.shape);
 export type Item = z.infer<typeof itemSchema>;
 
-/** A photo lives as long as any item, live or recently deleted, lists its id. */
+/** A photo lives as long as an item, live or recently deleted, lists its id. */
 export const photoSchema = stampsSchema.extend({
   /** The item it was taken for. */
   itemId: z.uuid(),

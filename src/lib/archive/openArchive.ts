@@ -1,4 +1,5 @@
 import type { Language } from "@rafta/core/text";
+import { createTaskQueue } from "@/lib/taskQueue";
 import { ItemOrders } from "./reads/ItemOrders";
 import { createItemReads } from "./reads/itemReads";
 import { EntryStore } from "./storage/EntryStore";
@@ -71,17 +72,11 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
   let state = await loadState(options, options.language);
   let revision = 0;
   let snapshotTimer: ReturnType<typeof setTimeout> | undefined;
-  let writeQueue: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   const listeners = new Set<(written: readonly StoredRecord[]) => void>();
 
   function notifyListeners(written: readonly StoredRecord[]) {
     for (const listener of [...listeners]) listener(written);
-  }
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = writeQueue.then(task);
-    writeQueue = Promise.allSettled([result]).then(() => undefined);
-    return result;
   }
 
   function writeOrderSnapshots() {
@@ -197,6 +192,7 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
     async purgeExpiredRecords() {
       await enqueueWrite((edits) => edits.planExpiry());
     },
+    warmUpIndexes: () => state.reads.warmUpIndexes(),
     writeOrderSnapshots,
     eraseAllRecords: () =>
       enqueueTask(async () => {

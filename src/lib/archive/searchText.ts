@@ -1,4 +1,5 @@
 import { readCode } from "@rafta/core/codes";
+import { memoizeByKey } from "@rafta/core/memoize";
 import { fold } from "@rafta/core/text";
 
 /*
@@ -14,20 +15,30 @@ const UNCASED_LETTERS = "\\u0530-\\u1fff\\u3040-\\u30fa\\u30fc-\\ufdff";
 
 const WORD = `[0-9${CASED_LETTERS}]+|[${UNCASED_LETTERS}]+`;
 const WORDS = new RegExp(WORD, "g");
+const COMPOUND_SEPARATOR = new RegExp(
+  `[-.'’&/\\u2010-\\u2015][0-9${CASED_LETTERS}]`,
+);
 /** Words joined by punctuation, such as "spider-man" and "s.h.i.e.l.d". */
 const COMPOUNDS = new RegExp(
-  `[0-9${CASED_LETTERS}]+(?:[-.'’&/\\u2010-\\u2015][0-9${CASED_LETTERS}]+)*|[${UNCASED_LETTERS}]+`,
+  `[0-9${CASED_LETTERS}]+(?:${COMPOUND_SEPARATOR.source}+)*|[${UNCASED_LETTERS}]+`,
   "g",
 );
-const SIMPLE_WORD = /^(?:[a-z]+|[1-9]\d*)$/;
-const NUMBERS = /\d+/g;
+/** A number that starts no word, as in "sv45", or that has leading zeros. */
+const INDIRECT_NUMBERS = new RegExp(
+  `[${CASED_LETTERS}]\\d+|(?<!\\d)0\\d+`,
+  "g",
+);
 /** Joining these would make "1.5" match "15". */
 const SEPARATED_DIGITS = /\d\W\d/;
 
-/** An uncased word gets no marker and matches anywhere, because Japanese has no spaces between words. */
+/** An uncased letter gets no marker and matches anywhere, because Japanese has no spaces between words. */
+const markInitial = memoizeByKey((charCode: number) => {
+  const initial = String.fromCharCode(charCode);
+  return initial <= "9" ? `#${initial}` : initial.toUpperCase();
+});
+
 function markWordStart(word: string): string {
-  const first = word.charAt(0);
-  return first <= "9" ? `#${word}` : first.toUpperCase() + word.slice(1);
+  return markInitial(word.charCodeAt(0)) + word.slice(1);
 }
 
 function splitWords(foldedText: string): string[] {
@@ -35,42 +46,29 @@ function splitWords(foldedText: string): string[] {
 }
 
 /** "sv-045" is found by "sv", "045", "45" and "sv045". */
-function listSpellings(compound: string): string[] {
-  const words = splitWords(compound);
-  const numbers = compound.match(NUMBERS) ?? [];
-  return [
-    ...words,
-    ...(SEPARATED_DIGITS.test(compound) ? [] : [words.join("")]),
-    ...numbers,
-    ...numbers.map((number) => number.replace(/^0+(?=\d)/, "")),
-  ];
+function listSpellings(foldedText: string): string[] {
+  const spellings = splitWords(foldedText);
+  if (COMPOUND_SEPARATOR.test(foldedText)) {
+    for (const compound of foldedText.match(COMPOUNDS) ?? []) {
+      if (!SEPARATED_DIGITS.test(compound)) {
+        spellings.push(splitWords(compound).join(""));
+      }
+    }
+  }
+  for (const match of foldedText.match(INDIRECT_NUMBERS) ?? []) {
+    const number = match[0] === "0" ? match : match.slice(1);
+    spellings.push(number, number.replace(/^0+(?=\d)/, ""));
+  }
+  return spellings;
 }
 
 export function buildSearchText(text: string): string {
-  const words = new Set<string>();
-  for (const compound of fold(text).match(COMPOUNDS) ?? []) {
-    if (SIMPLE_WORD.test(compound)) words.add(compound);
-    else for (const spelling of listSpellings(compound)) words.add(spelling);
-  }
-  let searchText = "";
-  for (const word of words) {
+  const markedWords: string[] = [];
+  new Set(listSpellings(fold(text))).forEach((word) => {
     const markedWord = markWordStart(word);
-    searchText += markedWord === word ? ` ${word}` : markedWord;
-  }
-  return searchText;
-}
-
-const CHAR_CODE_A = 65;
-const ALPHABET_LENGTH = 26;
-
-/** A bit for each of the letters A to Z that starts a word in `searchText`. */
-export function getInitialsMask(searchText: string): number {
-  let mask = 0;
-  for (let index = 0; index < searchText.length; index++) {
-    const bit = searchText.charCodeAt(index) - CHAR_CODE_A;
-    if (bit < ALPHABET_LENGTH && bit >= 0) mask |= 1 << bit;
-  }
-  return mask;
+    markedWords.push(markedWord === word ? ` ${word}` : markedWord);
+  });
+  return markedWords.join("");
 }
 
 /** Alternative readings of a query. Search text matches if it includes every term of one reading. */

@@ -198,6 +198,8 @@ export interface Archive {
   purgeItems(ids: readonly string[]): Promise<void>;
   /** Purges what was deleted over 30 days ago. Not for a synced archive: its server does that. */
   purgeExpiredRecords(): Promise<void>;
+  /** Builds the in-memory indexes in time slices. A large archive does so by itself shortly after opening. */
+  warmUpIndexes(): Promise<void>;
   /** Stores the sort orders now, instead of shortly after the last write. They only speed up the next launch. */
   writeOrderSnapshots(): Promise<void>;
   /** Removes every entry from storage, leaving an empty archive. */

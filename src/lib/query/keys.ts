@@ -4,9 +4,5 @@ import type { Language } from "@rafta/core/text";
 export const queryKeys = {
   lookup: (code: string, type: ItemType) => ["lookup", code, type],
   news: (language: Language) => ["news", language],
-  recommendations: (tags: readonly string[], language: Language) => [
-    "recommendations",
-    tags,
-    language,
-  ],
+  recommendations: (tags: readonly string[]) => ["recommendations", tags],
 };

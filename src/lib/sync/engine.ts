@@ -18,7 +18,7 @@ const EDIT_DELAY_MS = 1000;
 interface SyncEngineOptions {
   device: Device;
   archive: Archive;
-  /** The account that owns `archive`. No request is sent as any other account. */
+  /** The account that owns `archive`. No request is sent as another account. */
   accountId: string;
   http: AxiosInstance;
   now?: () => number;

@@ -1,6 +1,6 @@
 import { jpegSize } from "@rafta/core/sync";
 import { getErrorCode, type ApiErrorCode } from "@/lib/api/client";
-import { createYielder } from "@/lib/archive/timeSlicing";
+import { createYielder } from "@/lib/timeSlicing";
 import {
   createBackgroundTask,
   getBackoffMs,

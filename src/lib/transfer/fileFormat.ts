@@ -11,14 +11,3 @@ export const JSON_VERSION = 1;
 
 /** Separates the elements of `tags` and `images` within one cell. */
 export const LIST_SEPARATOR = ";";
-
-export const PRICE_FIELDS = [
-  "purchasePrice",
-  "currentValue",
-  "targetPrice",
-] as const;
-export type PriceField = (typeof PRICE_FIELDS)[number];
-
-export function isPriceField(field: string | null): field is PriceField {
-  return PRICE_FIELDS.some((priceField) => priceField === field);
-}

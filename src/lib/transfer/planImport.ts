@@ -1,6 +1,6 @@
 import type { Language } from "@rafta/core/text";
 import type { Archive } from "@/lib/archive";
-import { flatMapInSlices } from "@/lib/archive/timeSlicing";
+import { flatMapInSlices } from "@/lib/timeSlicing";
 import type { KeyValueStore } from "@/services/types";
 import { resolveNotations, type Ambiguity } from "./mapping/notation";
 import type { Mapping } from "./mapping/types";

@@ -2,8 +2,8 @@ import type { Item } from "@rafta/core/records";
 import { fingerprint, type Version } from "@rafta/core/sync";
 import { v5 as createUuidV5 } from "uuid";
 import type { Archive, Progress, StoredRecord } from "@/lib/archive";
-import { flatMapInSlices } from "@/lib/archive/timeSlicing";
 import { importRecords } from "@/lib/sync";
+import { flatMapInSlices } from "@/lib/timeSlicing";
 import type { ImportContext } from "./planImport";
 
 function hasEqualFields(a: Item, b: Item): boolean {

@@ -27,7 +27,7 @@ export function useRecommendations() {
     isEnabled,
     refetch,
   } = useQuery({
-    queryKey: queryKeys.recommendations(tags, language),
+    queryKey: queryKeys.recommendations(tags),
     queryFn: () => fetchSuggestions(http, tags),
     enabled: tags.length > 0,
   });

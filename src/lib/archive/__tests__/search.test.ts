@@ -41,6 +41,8 @@ test.each([
   ["혼자", "나 혼자만 레벨업"],
   ["майор", "МАЙОР ГРОМ"],
   ["45", "Fire Drake 045"],
+  ["45", "Fire Drake SV045"],
+  ["45", "Fire Drake SV_045"],
   ["045", "Fire Drake 045"],
   ["25/165", "Pikachu 025/165"],
   ["3", "Berserk Vol.3"],

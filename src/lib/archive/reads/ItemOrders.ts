@@ -1,7 +1,7 @@
 import type { Language } from "@rafta/core/text";
+import { createYielder, flatMapInSlices } from "@/lib/timeSlicing";
 import type { EntryStore, StoredValues } from "../storage/EntryStore";
 import { encodeCurrency, type ItemTable } from "../storage/itemColumns";
-import { createYielder, flatMapInSlices } from "../timeSlicing";
 import type { Sort } from "../types";
 import {
   defineNumericOrder,

@@ -1,6 +1,6 @@
+import { parseJson } from "@/lib/parseJson";
 import type { EntryStore } from "../storage/EntryStore";
 import type { ItemColumnName, ItemTable } from "../storage/itemColumns";
-import { parseJson } from "../storage/parseJson";
 
 export interface IndexDefinition {
   /** The name of the stored snapshot. */

@@ -1,5 +1,5 @@
+import { createYielder } from "@/lib/timeSlicing";
 import type { ItemTable } from "../storage/itemColumns";
-import { createYielder } from "../timeSlicing";
 
 const BATCH_SIZE = 500;
 

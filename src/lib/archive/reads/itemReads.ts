@@ -1,5 +1,6 @@
 import { productKey } from "@rafta/core/codes";
 import { CONDITIONS, ITEM_TYPES } from "@rafta/core/item";
+import { createLazy, memoizeByKey } from "@rafta/core/memoize";
 import type { Item } from "@rafta/core/records";
 import { caseless } from "@rafta/core/text";
 import type { Category } from "../storage/categories";
@@ -11,7 +12,8 @@ import { filterRows, isCategoryMatch } from "./filters";
 import type { ItemOrders } from "./ItemOrders";
 import { createLabelIndexes } from "./labels";
 import { createListing } from "./listing";
-import { createLazy, memoizeByKey, memoizeByRevision } from "./memoize";
+import { memoizeByRevision } from "./memoizeByRevision";
+import { PrefixIndex } from "./PrefixIndex";
 import { createSearch } from "./search";
 import { createSeriesReads } from "./seriesReads";
 import { Subtotals } from "./Subtotals";
@@ -49,6 +51,7 @@ function summarizeOwnedItems(subtotals: Subtotals): Summary {
 
 export function createItemReads(table: ItemTable, orders: ItemOrders) {
   const labelIndexes = createLabelIndexes(table);
+  const prefixIndex = new PrefixIndex(table);
 
   /** Of all rows. Computed once, then updated by each write. */
   const getSubtotals = createLazy(() => {
@@ -62,7 +65,11 @@ export function createItemReads(table: ItemTable, orders: ItemOrders) {
   const getSearch = memoizeByRevision(table, (query: Query, _language) => {
     const sort = query.sort ?? DEFAULT_SORT;
     const rows = orders.getSortedRows(sort, query.homeCurrency);
-    return createSearch(table, filterRows(table, labelIndexes, rows, query));
+    return createSearch(
+      table,
+      prefixIndex,
+      filterRows(table, labelIndexes, rows, query),
+    );
   });
 
   function findMatchingRows({ text = "", ...filters }: Query) {
@@ -83,19 +90,20 @@ export function createItemReads(table: ItemTable, orders: ItemOrders) {
     () => orders.language,
   );
 
-  /** Does the work of each index's first use ahead of time, in time slices. */
-  async function warmUpIndexes() {
+  const warmUpIndexes = createLazy(async () => {
     await orders.warmUpIndexes();
     await labelIndexes.warmUpIndexes();
     // Any lookup builds the series maps.
     seriesReads.findSeriesByName("comic", "");
-  }
+    await prefixIndex.buildInSlices();
+  });
   if (table.columns.id.length >= WARM_UP_MIN_ROWS) {
     setTimeout(warmUpIndexes, WARM_UP_DELAY_MS);
   }
 
   return {
     ...seriesReads,
+    warmUpIndexes,
     listUsedValues: createUsedValueLister(table, labelIndexes),
 
     getItem: (id) => getRecordById(table, id),

@@ -5,15 +5,15 @@ import {
   type ItemFields,
   type Series,
 } from "@rafta/core/item";
+import { memoizeByKey } from "@rafta/core/memoize";
+import { parseJson } from "@/lib/parseJson";
+import { flatMapInSlices } from "@/lib/timeSlicing";
 import {
   LABEL_FIELDS,
   splitList,
   type ItemTable,
 } from "../storage/itemColumns";
-import { parseJson } from "../storage/parseJson";
-import { flatMapInSlices } from "../timeSlicing";
 import { createInvertedIndex } from "./invertedIndex";
-import { memoizeByKey } from "./memoize";
 
 interface Labels {
   fields: Pick<ItemFields, (typeof LABEL_FIELDS)[number]>;

@@ -1,7 +1,7 @@
+import { createLazy } from "@rafta/core/memoize";
 import type { ItemTable } from "../storage/itemColumns";
 import { getRecords } from "../storage/tables";
 import type { ItemListing } from "../types";
-import { createLazy } from "./memoize";
 import { Subtotals } from "./Subtotals";
 
 /** `sortRows` runs on first access to the items, so `length` and totals never pay for it. */

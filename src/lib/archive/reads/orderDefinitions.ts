@@ -1,7 +1,7 @@
+import { memoizeByKey } from "@rafta/core/memoize";
 import { compareKeys, sortKey, type Language } from "@rafta/core/text";
 import { NO_VALUE, type ItemTable } from "../storage/itemColumns";
 import type { Sort } from "../types";
-import { memoizeByKey } from "./memoize";
 import type { IndexDefinition } from "./SortedIndex";
 
 /** Re-sorting one title computes about 16 sort keys. The other orders only compare columns. */

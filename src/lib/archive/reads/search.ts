@@ -1,10 +1,13 @@
 import {
-  getInitialsMask,
   isSearchMatch,
   parseSearchQuery,
   type SearchQuery,
 } from "../searchText";
 import type { ItemTable } from "../storage/itemColumns";
+import { getIndexedPrefix, type PrefixIndex } from "./PrefixIndex";
+
+/** Testing the text of fewer rows is faster than an index lookup. */
+const MIN_ROWS_FOR_INDEX = 1000;
 
 interface SearchResult {
   query: SearchQuery;
@@ -16,13 +19,13 @@ function isRefinement(query: SearchQuery, broaderQuery: SearchQuery): boolean {
   return query.every((terms) => isSearchMatch(terms.join(" "), broaderQuery));
 }
 
-function filterByInitials(rows: Uint32Array, initials: number[], mask: number) {
+function filterByFlags(rows: Uint32Array, flags: Uint8Array) {
   const rowCount = rows.length;
   const matches = new Uint32Array(rowCount);
   let matchCount = 0;
   for (let position = 0; position < rowCount; position++) {
     const rowIndex = rows[position]!;
-    if (initials[rowIndex]! & mask) matches[matchCount++] = rowIndex;
+    if (flags[rowIndex]) matches[matchCount++] = rowIndex;
   }
   return matches.subarray(0, matchCount);
 }
@@ -41,10 +44,11 @@ function filterByText(rows: Uint32Array, texts: string[], term: string) {
 /** The two filters above are plain loops because a callback per row is much slower on Hermes. */
 function refineResult(
   table: ItemTable,
+  prefixIndex: PrefixIndex,
   previous: SearchResult,
   query: SearchQuery,
 ): Uint32Array {
-  const { searchText, initials } = table.columns;
+  const { searchText } = table.columns;
   const [terms = [], ...otherReadings] = query;
   let { rows } = previous;
   if (otherReadings.length > 0) {
@@ -52,12 +56,12 @@ function refineResult(
   }
   const isNewTerm = (term: string) => !isRefinement(previous.query, [[term]]);
   for (const term of terms.filter(isNewTerm)) {
-    // The initials reject most rows without reading their text, and decide a one-letter term alone.
-    const mask = getInitialsMask(term);
-    if (mask && isNewTerm(term.charAt(0))) {
-      rows = filterByInitials(rows, initials, mask);
-    }
-    if (!mask || term.length > 1) rows = filterByText(rows, searchText, term);
+    const prefix = getIndexedPrefix(term);
+    const isIndexUseful =
+      prefix && isNewTerm(prefix) && rows.length >= MIN_ROWS_FOR_INDEX;
+    const flags = isIndexUseful && prefixIndex.getMatchFlags(prefix);
+    if (flags) rows = filterByFlags(rows, flags);
+    if (!flags || term !== prefix) rows = filterByText(rows, searchText, term);
   }
   return rows;
 }
@@ -67,7 +71,11 @@ function refineResult(
  * ever narrower results, so a keystroke scans only the previous matches and a
  * backspace scans nothing.
  */
-export function createSearch(table: ItemTable, rows: Uint32Array) {
+export function createSearch(
+  table: ItemTable,
+  prefixIndex: PrefixIndex,
+  rows: Uint32Array,
+) {
   const unfiltered: SearchResult = { query: [[]], rows };
   let results: SearchResult[] = [];
   return (text: string): Uint32Array => {
@@ -75,7 +83,7 @@ export function createSearch(table: ItemTable, rows: Uint32Array) {
     results = results.filter((result) => isRefinement(query, result.query));
     const previous = results[results.length - 1] ?? unfiltered;
     if (isRefinement(previous.query, query)) return previous.rows;
-    const matches = refineResult(table, previous, query);
+    const matches = refineResult(table, prefixIndex, previous, query);
     results.push({ query, rows: matches });
     return matches;
   };

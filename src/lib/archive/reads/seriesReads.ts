@@ -1,4 +1,5 @@
 import { seriesKey, type Series } from "@rafta/core/item";
+import { memoizeByKey } from "@rafta/core/memoize";
 import { compareKeys, sortKey, type Language } from "@rafta/core/text";
 import { CATEGORIES } from "../storage/categories";
 import type { ItemTable } from "../storage/itemColumns";
@@ -6,7 +7,7 @@ import { getRecords } from "../storage/tables";
 import type { Archive, Query, SeriesGroup } from "../types";
 import type { LabelIndexes } from "./labels";
 import { createListing } from "./listing";
-import { memoizeByKey, memoizeByRevision } from "./memoize";
+import { memoizeByRevision } from "./memoizeByRevision";
 
 /** The live rows of one series, or of all items in no series. */
 interface SeriesRows {

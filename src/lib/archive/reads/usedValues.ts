@@ -1,4 +1,5 @@
 import { TYPE_LAYOUTS, type ItemType } from "@rafta/core/item";
+import { memoizeByKey } from "@rafta/core/memoize";
 import { caseless, compareKeys } from "@rafta/core/text";
 import {
   buildSearchText,
@@ -9,7 +10,7 @@ import { CATEGORIES } from "../storage/categories";
 import type { ItemTable } from "../storage/itemColumns";
 import type { Archive, SuggestedField, UsedValue } from "../types";
 import type { LabelIndexes } from "./labels";
-import { memoizeByKey, memoizeByRevision } from "./memoize";
+import { memoizeByRevision } from "./memoizeByRevision";
 
 export function createUsedValueLister(
   table: ItemTable,

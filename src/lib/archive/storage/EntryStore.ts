@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { parseJson } from "@/lib/parseJson";
 import type { KeyValueStore } from "@/services/types";
 import { ArchiveError } from "../ArchiveError";
-import { parseJson } from "./parseJson";
 
 const FORMAT_VERSION = 1;
 

@@ -1,14 +1,22 @@
-import type { RecordKind, Records, Tombstone } from "@rafta/core/records";
+import { createLazy, memoizeByKey } from "@rafta/core/memoize";
+import type {
+  RecordKind,
+  Records,
+  Stamps,
+  Tombstone,
+} from "@rafta/core/records";
 import { compareVersions, isTombstone } from "@rafta/core/sync";
 import type { StoredRecord } from "../types";
 import {
   CHUNK_SIZE,
   copyChunk,
+  copyRowsFromChunk,
   decodeChunk,
   encodeChunk,
-  getRow,
+  findChangedRows,
   isChunk,
   joinChunks,
+  padColumns,
   setRow,
   type Columns,
 } from "./columns";
@@ -34,6 +42,11 @@ const EMPTY_BASE_ROW: BaseRow = {
   dirty: 0,
   revision: 0,
 };
+
+function getRowState(record: Stamps): BaseRow["state"] {
+  if (isTombstone(record)) return ROW_STATE.purged;
+  return record.deletedAt === null ? ROW_STATE.live : ROW_STATE.deleted;
+}
 
 /** Columns computed from a record on save and stored in the same entry. */
 export interface DerivedColumns<K extends RecordKind, Derived> {
@@ -116,12 +129,10 @@ export class Table<K extends RecordKind, Derived extends object = object> {
     return record;
   }
 
-  /** Returns a function that decodes the record as it is now, even after later writes. */
-  captureRecord(id: string): () => Records[K] | Tombstone | undefined {
+  /** For `decodeRecord`. Unlike a row index, the text stays valid after later writes. */
+  getEncodedRecord(id: string): string | undefined {
     const rowIndex = this.getRowIndex(id);
-    if (rowIndex === undefined) return () => undefined;
-    const encodedRecord = this.columns.record[rowIndex]!;
-    return () => decodeRecord(this.kind, id, encodedRecord);
+    return rowIndex === undefined ? undefined : this.columns.record[rowIndex];
   }
 
   /**
@@ -130,10 +141,11 @@ export class Table<K extends RecordKind, Derived extends object = object> {
    */
   planWrites(records: readonly StoredRecord<K>[]): ChunkWrite[] {
     const chunks = new Map<number, Map<number, StoredRecord<K>>>();
-    const recordsById = new Map(records.map((each) => [each.record.id, each]));
-    let nextRowIndex = this.columns.id.length;
-    for (const [id, stored] of recordsById) {
-      const rowIndex = this.getRowIndex(id) ?? nextRowIndex++;
+    let rowCount = this.columns.id.length;
+    const allocateRow = memoizeByKey((_id: string) => rowCount++);
+    for (const stored of records) {
+      const { id } = stored.record;
+      const rowIndex = this.getRowIndex(id) ?? allocateRow(id);
       const chunkIndex = Math.floor(rowIndex / CHUNK_SIZE);
       const recordsByRow = chunks.get(chunkIndex) ?? new Map();
       chunks.set(chunkIndex, recordsByRow.set(rowIndex, stored));
@@ -148,18 +160,17 @@ export class Table<K extends RecordKind, Derived extends object = object> {
     recordsByRow: Map<number, StoredRecord<K>>,
   ): ChunkWrite {
     const name = `${this.kind}/${chunkIndex}`;
-    const rows = new Map<number, BaseRow & Derived>();
+    const getUpdatedChunk = createLazy(() => {
+      const chunk = copyChunk(this.columns, chunkIndex);
+      recordsByRow.forEach((stored, rowIndex) =>
+        this.setRecord(chunk, rowIndex % CHUNK_SIZE, stored),
+      );
+      return chunk;
+    });
     return {
       records: [...recordsByRow.values()] as StoredRecord[],
-      writeToStorage: () => {
-        const chunk = copyChunk(this.columns, chunkIndex);
-        recordsByRow.forEach((stored, rowIndex) => {
-          const row = this.createRow(rowIndex, stored);
-          rows.set(rowIndex, row);
-          setRow(chunk, rowIndex % CHUNK_SIZE, row);
-        });
-        return this.entryStore.writeValue(name, encodeChunk(chunk));
-      },
+      writeToStorage: () =>
+        this.entryStore.writeValue(name, encodeChunk(getUpdatedChunk())),
       revertStorage: () => {
         const chunk = copyChunk(this.columns, chunkIndex);
         return chunk.id.length > 0
@@ -167,54 +178,60 @@ export class Table<K extends RecordKind, Derived extends object = object> {
           : this.entryStore.removeValue(name);
       },
       applyToMemory: () =>
-        rows.forEach((row, rowIndex) => this.replaceRow(rowIndex, row)),
+        this.applyChunk(getUpdatedChunk(), [...recordsByRow.keys()]),
     };
   }
 
-  private createRow(
-    rowIndex: number,
+  private setRecord(
+    chunk: Columns<BaseRow & Derived>,
+    offset: number,
     { record, isDirty }: StoredRecord<K>,
-  ): BaseRow & Derived {
-    const dirty = isDirty ? 1 : 0;
+  ): void {
+    const baseColumns: Columns<BaseRow> = chunk;
     const encodedRecord = encodeRecord<K>(this.kind, record);
-    if (encodedRecord === this.columns.record[rowIndex]) {
-      return { ...getRow(this.columns, rowIndex), dirty };
-    }
+    baseColumns.dirty[offset] = isDirty ? 1 : 0;
+    if (encodedRecord === baseColumns.record[offset]) return;
+
     this.lastIssuedRevision =
       Math.max(this.lastIssuedRevision, this.revision) + 1;
-    const row: BaseRow = {
-      id: record.id,
-      record: encodedRecord,
-      state: record.deletedAt === null ? ROW_STATE.live : ROW_STATE.deleted,
-      dirty,
-      revision: this.lastIssuedRevision,
-    };
-    return isTombstone(record)
-      ? { ...this.emptyRow, ...row, state: ROW_STATE.purged }
-      : Object.assign(row, this.derivedColumns.deriveValues(record));
+    baseColumns.id[offset] = record.id;
+    baseColumns.record[offset] = encodedRecord;
+    baseColumns.state[offset] = getRowState(record);
+    baseColumns.revision[offset] = this.lastIssuedRevision;
+    const derivedValues = isTombstone(record)
+      ? this.derivedColumns.emptyValues
+      : this.derivedColumns.deriveValues(record);
+    setRow<Derived>(chunk, offset, derivedValues);
   }
 
-  private replaceRow(rowIndex: number, row: BaseRow & Derived): void {
+  /** Copies the rows at `rowIndexes` from `chunk` into the table. */
+  private applyChunk(chunk: Columns<BaseRow & Derived>, rowIndexes: number[]) {
     const { columns } = this;
-    while (columns.id.length <= rowIndex) {
-      setRow(columns, columns.id.length, this.emptyRow);
-    }
-    const dirtyFlags: number[] = columns.dirty;
-    this.dirtyCount += row.dirty - dirtyFlags[rowIndex]!;
-    dirtyFlags[rowIndex] = row.dirty;
-    if (row.revision === columns.revision[rowIndex]) return;
-
-    const observers = this.observers.filter(({ columnNames }) =>
-      (columnNames as (keyof typeof row)[]).some(
-        (name) => columns[name][rowIndex] !== row[name],
+    padColumns(columns, Math.max(...rowIndexes) + 1, this.emptyRow);
+    const changes = this.observers.map((observer) => ({
+      observer,
+      changedRows: findChangedRows(
+        columns,
+        chunk,
+        rowIndexes,
+        observer.columnNames as (keyof Derived)[],
       ),
-    );
-    for (const observer of observers) observer.removeRow(rowIndex);
-    setRow(columns, rowIndex, row);
-    this.rowIndexById.set(row.id, rowIndex);
-    this.recordCache.delete(rowIndex);
-    this.revision = Math.max(this.revision, row.revision);
-    for (const observer of observers) observer.addRow?.(rowIndex);
+    }));
+    for (const { observer, changedRows } of changes) {
+      changedRows.forEach((rowIndex) => observer.removeRow(rowIndex));
+    }
+    for (const rowIndex of rowIndexes) {
+      const offset = rowIndex % CHUNK_SIZE;
+      this.dirtyCount += chunk.dirty[offset]! - columns.dirty[rowIndex]!;
+      if (chunk.revision[offset] === columns.revision[rowIndex]) continue;
+      this.revision = Math.max(this.revision, chunk.revision[offset]!);
+      this.rowIndexById.set(chunk.id[offset]!, rowIndex);
+      this.recordCache.delete(rowIndex);
+    }
+    copyRowsFromChunk(columns, chunk, rowIndexes);
+    for (const { observer, changedRows } of changes) {
+      changedRows.forEach((rowIndex) => observer.addRow?.(rowIndex));
+    }
   }
 
   private indexRows(): void {
@@ -241,7 +258,9 @@ export class Table<K extends RecordKind, Derived extends object = object> {
       const record = this.peekRecord(rowIndex);
       const other = this.peekRecord(otherIndex);
       const isLater = record && (!other || compareVersions(record, other) > 0);
-      this.replaceRow(isLater ? otherIndex : rowIndex, this.emptyRow);
+      const removedIndex = isLater ? otherIndex : rowIndex;
+      this.dirtyCount -= this.columns.dirty[removedIndex]!;
+      setRow(this.columns, removedIndex, this.emptyRow);
       if (isLater) this.rowIndexById.set(id, rowIndex);
     });
   }

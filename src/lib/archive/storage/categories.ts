@@ -33,18 +33,17 @@ for (const status of STATUSES) {
   }
 }
 
-function getCategoryKey(category: Category): string {
-  const { status, type, condition, favorite, priceSource } = category;
-  return `${status} ${type} ${condition} ${favorite} ${priceSource}`;
-}
-
-const INDEX_BY_KEY = new Map(
-  CATEGORIES.map((category, index) => [
-    category && getCategoryKey(category),
-    index,
-  ]),
-);
-
-export function getCategoryIndex(category: Category): number {
-  return INDEX_BY_KEY.get(getCategoryKey(category)) ?? NO_CATEGORY;
+/** The index in `CATEGORIES`, as a mixed-radix number with one digit per loop above. */
+export function getCategoryIndex(
+  item: ItemFields,
+  priceSource: Category["priceSource"],
+): number {
+  let index = STATUSES.indexOf(item.status);
+  index = index * ITEM_TYPES.length + ITEM_TYPES.indexOf(item.type);
+  index =
+    index * OPTIONAL_CONDITIONS.length +
+    OPTIONAL_CONDITIONS.indexOf(item.condition);
+  index = index * 2 + Number(item.favorite);
+  index = index * PRICE_SOURCES.length + PRICE_SOURCES.indexOf(priceSource);
+  return NO_CATEGORY + 1 + index;
 }

@@ -1,4 +1,4 @@
-import { parseJson } from "./parseJson";
+import { parseJson } from "@/lib/parseJson";
 
 /** Rows stored column by column, in arrays of equal length. */
 export type Columns<Row> = { [Name in keyof Row]: Row[Name][] };
@@ -72,19 +72,55 @@ export function copyChunk<Row extends object>(
   );
 }
 
-export function getRow<Row extends object>(
-  columns: Columns<Row>,
-  index: number,
-): Row {
-  const row = {} as Row;
-  for (const name in columns) row[name] = columns[name][index]!;
-  return row;
-}
-
 export function setRow<Row extends object>(
   columns: Columns<Row>,
   index: number,
   row: Row,
 ): void {
-  for (const name in columns) columns[name][index] = row[name];
+  for (const name in row) columns[name][index] = row[name];
+}
+
+/** Appends copies of `emptyRow` until there are at least `rowCount` rows. */
+export function padColumns<Row extends object>(
+  columns: Columns<Row>,
+  rowCount: number,
+  emptyRow: Row,
+): void {
+  for (const name in columns) {
+    const column = columns[name];
+    const emptyValue = emptyRow[name];
+    for (let index = column.length; index < rowCount; index++) {
+      column[index] = emptyValue;
+    }
+  }
+}
+
+/** The `rowIndexes` at which `chunk` differs from `columns` in one of the named columns. */
+export function findChangedRows<Row extends object>(
+  columns: Columns<Row>,
+  chunk: Columns<Row>,
+  rowIndexes: readonly number[],
+  names: readonly (keyof Row)[],
+): number[] {
+  return rowIndexes.filter((rowIndex) => {
+    for (const name of names) {
+      if (columns[name][rowIndex] !== chunk[name][rowIndex % CHUNK_SIZE])
+        return true;
+    }
+    return false;
+  });
+}
+
+export function copyRowsFromChunk<Row extends object>(
+  columns: Columns<Row>,
+  chunk: Columns<Row>,
+  rowIndexes: readonly number[],
+): void {
+  for (const name in columns) {
+    const source = chunk[name];
+    const target = columns[name];
+    for (const rowIndex of rowIndexes) {
+      target[rowIndex] = source[rowIndex % CHUNK_SIZE]!;
+    }
+  }
 }

@@ -3,7 +3,7 @@ import { numberOf, priceOf, type ItemFields } from "@rafta/core/item";
 import { toCents } from "@rafta/core/money";
 import type { Item } from "@rafta/core/records";
 import { caseless } from "@rafta/core/text";
-import { buildSearchText, getInitialsMask } from "../searchText";
+import { buildSearchText } from "../searchText";
 import { getCategoryIndex, NO_CATEGORY, type Category } from "./categories";
 import type { DerivedColumns, Table } from "./Table";
 
@@ -34,8 +34,6 @@ const EMPTY_VALUES = {
   tags: "",
   photoIds: "",
   searchText: "",
-  /** See `getInitialsMask`. */
-  initials: 0,
 };
 
 export type ItemTable = Table<"item", typeof EMPTY_VALUES>;
@@ -94,9 +92,8 @@ function deriveValues(item: Item): typeof EMPTY_VALUES {
   const photoIds = item.photoIds.join(LIST_SEPARATOR);
   if (item.deletedAt !== null) return { ...EMPTY_VALUES, photoIds };
 
-  const { status, type, condition, favorite, releaseDate } = item;
+  const { releaseDate } = item;
   const price = getListedPrice(item);
-  const priceSource = getPriceSource(item);
   const itemProductKey = item.code === null ? "" : productKey(item.code);
   const tags = item.tags.join(LIST_SEPARATOR);
   const searchedValues = [
@@ -113,15 +110,8 @@ function deriveValues(item: Item): typeof EMPTY_VALUES {
     itemProductKey,
     item.notes,
   ];
-  const searchText = buildSearchText(searchedValues.join(" "));
   return {
-    category: getCategoryIndex({
-      status,
-      type,
-      condition,
-      favorite,
-      priceSource,
-    }),
+    category: getCategoryIndex(item, getPriceSource(item)),
     currency: encodeCurrency(item.currency),
     cents: price === null ? NO_VALUE : toCents(price),
     quantity: item.quantity,
@@ -137,8 +127,7 @@ function deriveValues(item: Item): typeof EMPTY_VALUES {
     labels: JSON.stringify(LABEL_FIELDS.map((field) => item[field])),
     tags,
     photoIds,
-    searchText,
-    initials: getInitialsMask(searchText),
+    searchText: buildSearchText(searchedValues.join(" ")),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { RecordKind, Records, Tombstone } from "@rafta/core/records";
 import { isTombstone } from "@rafta/core/sync";
-import { parseJson } from "./parseJson";
+import { parseJson } from "@/lib/parseJson";
 
 const STAMP_FIELDS = ["createdAt", "updatedAt", "deletedAt", "edits"] as const;
 

@@ -1,7 +1,7 @@
 import type { RecordKind } from "@rafta/core/records";
+import { createYielder } from "@/lib/timeSlicing";
 import type { ChunkWrite } from "../storage/Table";
 import { RECORD_KINDS, type Tables } from "../storage/tables";
-import { createYielder } from "../timeSlicing";
 import type { Progress, StoredRecord } from "../types";
 
 function planWrites<K extends RecordKind>(

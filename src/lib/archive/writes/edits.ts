@@ -9,7 +9,9 @@ import {
   type Stamps,
 } from "@rafta/core/records";
 import { fingerprint, isTombstone, tombstoneOf } from "@rafta/core/sync";
+import { flatMapInSlices } from "@/lib/timeSlicing";
 import { ArchiveError } from "../ArchiveError";
+import { decodeRecord } from "../storage/recordCodec";
 import { ROW_STATE, type Table } from "../storage/Table";
 import {
   findRows,
@@ -17,7 +19,6 @@ import {
   getStoredRecordById,
   type Tables,
 } from "../storage/tables";
-import { flatMapInSlices } from "../timeSlicing";
 import type { Changes, Progress, StoredRecord } from "../types";
 import type { Clock } from "./clock";
 
@@ -60,7 +61,8 @@ function hasSameContent(a: Stamps, b: Stamps): boolean {
 interface UndoStep {
   kind: RecordKind;
   written: Stamps;
-  getPrevious(): Stamps | undefined;
+  /** The encoded version that `written` replaced, if there was one. */
+  previousText: string | undefined;
 }
 
 /** Call before `records` are committed. Photos are never undone, because a deleted item still lists them. */
@@ -73,7 +75,7 @@ export function captureUndoSteps(
     .map(({ kind, record }) => ({
       kind,
       written: record,
-      getPrevious: tables[kind].captureRecord(record.id),
+      previousText: tables[kind].getEncodedRecord(record.id),
     }));
 }
 
@@ -187,11 +189,12 @@ export function createEditPlanner(
 
     /** Reverts the records that have not changed since. */
     planUndo: (steps: readonly UndoStep[]) =>
-      mapInputs(steps, ({ kind, written, getPrevious }) => {
+      mapInputs(steps, ({ kind, written, previousText }) => {
         const current = getVersion(kind, written.id);
         if (!current || isTombstone(current)) return [];
         if (!hasSameContent(current, written)) return [];
-        const previous = getPrevious();
+        const previous =
+          previousText && decodeRecord(kind, written.id, previousText);
         const reverted =
           previous && !isTombstone(previous)
             ? previous

@@ -21,6 +21,14 @@ describe("a file without ids", () => {
     expect(device.listItems()).toHaveLength(3);
   });
 
+  it("gives a row the same id in every release", async () => {
+    const device = await createTestDevice();
+    await device.importFile("title,type,price\nÇelik Blek,comic,12.50\n");
+    expect(device.listItems()[0].id).toBe(
+      "bc39fb44-f813-57a1-82b9-04cf1fc8b38d",
+    );
+  });
+
   it("adds only the rows appended since the last import", async () => {
     const device = await createTestDevice();
     await device.importFile(CSV);

@@ -3,7 +3,7 @@ import type { DecimalMark } from "@rafta/core/money";
 import type { Item } from "@rafta/core/records";
 import { lightFormat } from "date-fns/lightFormat";
 import type { Archive } from "@/lib/archive";
-import { flatMapInSlices } from "@/lib/archive/timeSlicing";
+import { flatMapInSlices } from "@/lib/timeSlicing";
 import { FILE_LIMITS, type FileFormat } from "../fileFormat";
 import { formatPhotoReference } from "../photoReferences";
 import { createCsvSerializer, JSON_SERIALIZER } from "./serializers";

@@ -1,7 +1,8 @@
+import { isPriceField } from "@rafta/core/item";
 import type { DecimalMark } from "@rafta/core/money";
 import type { Item } from "@rafta/core/records";
 import Papa from "papaparse";
-import { isPriceField, JSON_VERSION, LIST_SEPARATOR } from "../fileFormat";
+import { JSON_VERSION, LIST_SEPARATOR } from "../fileFormat";
 import { escapeCell } from "../spreadsheetEscape";
 
 /** An item as both formats write it. */

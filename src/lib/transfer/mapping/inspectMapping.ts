@@ -1,4 +1,4 @@
-import { PRICE_FIELDS } from "../fileFormat";
+import { PRICE_FIELDS } from "@rafta/core/item";
 import { listNonEmptyColumns } from "../table/columns";
 import type { Table } from "../table/types";
 import {

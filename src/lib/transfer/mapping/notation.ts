@@ -1,7 +1,6 @@
 import { parseCalendarDate } from "@rafta/core/dates";
+import { isPriceField } from "@rafta/core/item";
 import { parseAmount } from "@rafta/core/money";
-import { isPriceField } from "../fileFormat";
-import { getSampleValues } from "../table/columns";
 import type { Table } from "../table/types";
 import type { Field, Mapping, Notation } from "./types";
 
@@ -14,22 +13,25 @@ export interface Ambiguity {
 
 interface NotationDetector {
   kind: Ambiguity["kind"];
-  /** The notation of `value`, if only one is possible. */
-  detectNotation(value: string): Notation | undefined;
+  /** Each notation, with a pattern for the values that are possible only in it. */
+  patterns: [Notation, RegExp][];
   isAmbiguous(value: string): boolean;
 }
 
 /** A mark before one or two final digits, or two group separators of the other kind. */
 const DECIMAL_POINT = /\.\d\d?(?![\d.,])|,\d{3},/;
 const DECIMAL_COMMA = /,\d\d?(?![\d.,])|\.\d{3}\./;
-const DAY_AND_MONTH = /^(\d\d?)[ ./-](\d\d?)[ ./-]/;
+const DAY_AND_MONTH = /^\d\d?[ ./-]\d\d?[ ./-]/;
+/** One of the first two numbers is over 12. */
+const DAY_FIRST = /^(1[3-9]|[2-9]\d)[ ./-](0?\d|1[0-2])[ ./-]/;
+const MONTH_FIRST = /^(0?\d|1[0-2])[ ./-](1[3-9]|[2-9]\d)[ ./-]/;
 
 const AMOUNT_DETECTOR: NotationDetector = {
   kind: "decimalMark",
-  detectNotation(value) {
-    if (DECIMAL_POINT.test(value)) return ".";
-    return DECIMAL_COMMA.test(value) ? "," : undefined;
-  },
+  patterns: [
+    [".", DECIMAL_POINT],
+    [",", DECIMAL_COMMA],
+  ],
   isAmbiguous: (value) =>
     /[.,]\d{3}/.test(value) &&
     parseAmount(value, { decimalMark: "." }).ok !==
@@ -38,13 +40,10 @@ const AMOUNT_DETECTOR: NotationDetector = {
 
 const DATE_DETECTOR: NotationDetector = {
   kind: "dateOrder",
-  detectNotation(value) {
-    const match = DAY_AND_MONTH.exec(value);
-    const isFirstDay = Number(match?.[1]) > 12;
-    const isSecondDay = Number(match?.[2]) > 12;
-    if (isFirstDay === isSecondDay) return undefined;
-    return isFirstDay ? "dayFirst" : "monthFirst";
-  },
+  patterns: [
+    ["dayFirst", DAY_FIRST],
+    ["monthFirst", MONTH_FIRST],
+  ],
   isAmbiguous(value) {
     if (!DAY_AND_MONTH.test(value)) return false;
     const result = parseCalendarDate(value);
@@ -67,9 +66,12 @@ export function resolveNotations(table: Table, mapping: Mapping) {
     ({ field, valueNotation }, columnIndex) => {
       const detector = getDetector(field);
       if (!detector) return undefined;
-      const values = getSampleValues(table, columnIndex, Infinity);
-      const detected = new Set(values.map(detector.detectNotation));
-      detected.delete(undefined);
+      const values = table.rows.map(({ cells }) => cells[columnIndex] ?? "");
+      const detected = new Set(
+        detector.patterns
+          .filter(([, pattern]) => values.some((value) => pattern.test(value)))
+          .map(([notation]) => notation),
+      );
       if (table.format === "json" && isPriceField(field)) detected.add(".");
       if (detected.size === 1) return [...detected][0];
 

@@ -1,5 +1,5 @@
+import { isPriceField } from "@rafta/core/item";
 import { validate as isUuid } from "uuid";
-import { isPriceField } from "../fileFormat";
 import { getSampleValues, listNonEmptyColumns } from "../table/columns";
 import type { Table } from "../table/types";
 import {

@@ -1,8 +1,7 @@
-import type { Status } from "@rafta/core/item";
+import { isPriceField, type Status } from "@rafta/core/item";
+import { createLazy } from "@rafta/core/memoize";
 import { currencyOfSign } from "@rafta/core/money";
 import { fold } from "@rafta/core/text";
-import { createLazy } from "@/lib/archive/reads/memoize";
-import { isPriceField } from "../fileFormat";
 import {
   BOOLEAN_SYNONYMS,
   CONDITION_SYNONYMS,

@@ -1,7 +1,7 @@
 import { ITEM_LIMITS } from "@rafta/core/item";
+import { memoizeByKey } from "@rafta/core/memoize";
 import type { Item } from "@rafta/core/records";
 import { validate as isUuid } from "uuid";
-import { memoizeByKey } from "@/lib/archive/reads/memoize";
 import type { Field } from "../mapping/types";
 import { parseBoolean, parseStatus } from "../mapping/vocabulary";
 import { parsePhotoReference } from "../photoReferences";
@@ -14,13 +14,13 @@ import {
   createLineParser,
   createNotesParser,
   createTagsParser,
-  splitList,
+  splitListCell,
 } from "./textParsers";
 import type { CellParser, ColumnContext, WarningReason } from "./types";
 import {
   parseCodeType,
   parseQuantity,
-  parseReleaseDate,
+  parseDateCell,
   parseTimestamp,
   parseVolume,
   parseWishlistFlag,
@@ -61,7 +61,7 @@ const parseIdCell: CellParser = (cell, state) => {
 
 function createImagesParser(column: ColumnContext): CellParser {
   return (cell, state) => {
-    const names = splitList(cell);
+    const names = splitListCell(cell);
     const references = names.flatMap((name) => parsePhotoReference(name) ?? []);
     const available = references.filter(column.isPhotoAvailable);
     const photoIds = [...new Set(available.map(({ id }) => id))];
@@ -90,7 +90,7 @@ export const PARSER_FACTORIES: Record<ParsedField, ParserFactory> = {
   publisher: () => createLineParser("publisher"),
   brand: () => createLineParser("brand"),
   scale: () => createLineParser("scale"),
-  releaseDate: defineValueField("releaseDate", parseReleaseDate, "invalidDate"),
+  releaseDate: defineValueField("releaseDate", parseDateCell, "invalidDate"),
   condition: createConditionParser,
   grade: createGradeParser,
   currency: createCurrencyParser,

@@ -1,6 +1,6 @@
+import type { PriceField } from "@rafta/core/item";
+import { memoizeByKey } from "@rafta/core/memoize";
 import { currencyOfSign, parseAmount } from "@rafta/core/money";
-import { memoizeByKey } from "@/lib/archive/reads/memoize";
-import type { PriceField } from "../fileFormat";
 import { getHeaderCurrency, normalizeTerm } from "../mapping/vocabulary";
 import type { CellParser, ColumnContext } from "./types";
 

@@ -1,3 +1,4 @@
+import { memoizeByKey } from "@rafta/core/memoize";
 import { parse as parseUuid, v5 as createUuidV5 } from "uuid";
 import { normalizeTerm } from "../mapping/vocabulary";
 import type { Row, Table } from "../table/types";
@@ -12,26 +13,40 @@ function normalizeNumber(cell = ""): string {
   return DECIMAL_NUMBER.test(cell) ? `${Number(cell.replace(",", "."))}` : cell;
 }
 
+/** Hashing is half the cost of a plan on Hermes, and each edit of the mapping plans the same table again. */
+const hashersByTable = new WeakMap<Table, (text: string) => string>();
+
+function getHasher(table: Table) {
+  const encoder = new TextEncoder();
+  const hashText =
+    hashersByTable.get(table) ??
+    memoizeByKey((text: string) =>
+      createUuidV5(encoder.encode(text), NAMESPACE),
+    );
+  hashersByTable.set(table, hashText);
+  return hashText;
+}
+
 /**
  * Returns a function that derives an id from a row's cells and its occurrence
  * index among identical rows. The id does not depend on the mapping or on the
  * column order.
  */
-export function createRowIdGenerator({ headers }: Table): (row: Row) => string {
-  const columnOrder = headers
+export function createRowIdGenerator(table: Table): (row: Row) => string {
+  const columnOrder = table.headers
     .map((header, columnIndex) => ({
       term: normalizeTerm(header),
       columnIndex,
     }))
     .sort((a, b) => Number(a.term > b.term) - Number(a.term < b.term));
   const occurrenceCounts = new Map<string, number>();
-  const encoder = new TextEncoder();
+  const hashText = getHasher(table);
   return ({ cells }) => {
     const content = columnOrder
       .map(({ columnIndex }) => normalizeNumber(cells[columnIndex]))
       .join("\t");
     const occurrence = occurrenceCounts.get(content) ?? 0;
     occurrenceCounts.set(content, occurrence + 1);
-    return createUuidV5(encoder.encode(`${occurrence}\t${content}`), NAMESPACE);
+    return hashText(`${occurrence}\t${content}`);
   };
 }

@@ -2,12 +2,13 @@ import {
   blankItem,
   composeTitle,
   ITEM_LIMITS,
+  truncateText,
   TYPE_LAYOUTS,
   type ItemType,
 } from "@rafta/core/item";
+import { memoizeByKey } from "@rafta/core/memoize";
 import type { Item } from "@rafta/core/records";
 import type { Language } from "@rafta/core/text";
-import { memoizeByKey } from "@/lib/archive/reads/memoize";
 import {
   isMultiColumnField,
   type Field,
@@ -19,12 +20,7 @@ import type { Row, Table } from "../table/types";
 import { PARSED_FIELDS, PARSER_FACTORIES } from "./cellParsers";
 import { groupColumnsByField, groupColumnsForType } from "./columnsByField";
 import { getDefaultStatus } from "./defaultStatus";
-import {
-  formatNoteLine,
-  normalizeItemNumber,
-  normalizeLine,
-  truncateText,
-} from "./text";
+import { formatNoteLine, normalizeItemNumber, normalizeLine } from "./text";
 import type {
   CellParser,
   ColumnContext,

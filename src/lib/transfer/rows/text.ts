@@ -15,14 +15,6 @@ export function normalizeItemNumber(cell: string): string {
   return cell.replace(/^#\s*(?=\S)/, "").replace(/^(\d+)[.,]00?$/, "$1");
 }
 
-/** Truncates `text` without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  return text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, "")
-    .trimEnd();
-}
-
 export function formatNoteLine(header: string | undefined, value: string) {
   return header ? `${header}: ${value}` : value;
 }

@@ -4,7 +4,7 @@ import {
   splitTags,
   type TypeField,
 } from "@rafta/core/item";
-import { memoizeByKey } from "@/lib/archive/reads/memoize";
+import { memoizeByKey } from "@rafta/core/memoize";
 import { LIST_SEPARATOR } from "../fileFormat";
 import { findHeaderMatches, parseCondition } from "../mapping/vocabulary";
 import { formatNoteLine, normalizeItemNumber, normalizeLine } from "./text";
@@ -37,7 +37,7 @@ export function createNotesParser({ header }: ColumnContext): CellParser {
   };
 }
 
-export function splitList(cell: string): string[] {
+export function splitListCell(cell: string): string[] {
   return cell
     .split(LIST_SEPARATOR)
     .map((element) => element.trim())
@@ -50,7 +50,7 @@ const MAX_TAG_CANDIDATES = 2 * ITEM_LIMITS.tags;
 export function createTagsParser(column: ColumnContext): CellParser {
   const parseTags = memoizeByKey((cell: string) => {
     const cellTags = column.isNativeLayout
-      ? splitList(cell)
+      ? splitListCell(cell)
       : splitTags(cell.normalize("NFC"));
     const validTags = cellTags
       .filter((tag) => tag.length <= ITEM_LIMITS.tag)

@@ -14,26 +14,23 @@ const ISO_DATE_PREFIX = /^[12]\d{3}-\d\d-\d\d/;
 /** The format of an export, which `Date.parse` reads much faster than `parseISO`. */
 const UTC_TIMESTAMP = /^[\d-]{10}T\d\d:\d\d:\d\d\.\d{3}Z$/;
 
-function parseInteger(cell: string, maximum: number) {
+function parseIntegerCell(cell: string, maximum: number) {
   const value = Number(INTEGER.exec(cell.normalize("NFKC"))?.[1]);
   return value <= maximum ? value : undefined;
 }
 
 export function parseVolume(cell: string) {
-  return parseInteger(cell, ITEM_LIMITS.volume);
+  return parseIntegerCell(cell, ITEM_LIMITS.volume);
 }
 
 export function parseQuantity(cell: string, column: ColumnContext) {
-  const quantity = parseInteger(cell, ITEM_LIMITS.quantity);
+  const quantity = parseIntegerCell(cell, ITEM_LIMITS.quantity);
   if (quantity !== 0) return quantity;
   // Other apps write zero when copies were not counted.
   return column.isNativeLayout ? undefined : 1;
 }
 
-export function parseReleaseDate(
-  cell: string,
-  { valueNotation }: ColumnContext,
-) {
+export function parseDateCell(cell: string, { valueNotation }: ColumnContext) {
   const order =
     valueNotation === "dayFirst" || valueNotation === "monthFirst"
       ? valueNotation

@@ -77,8 +77,7 @@ function isRepeatedHeader({ cells }: CsvRow, headerRow: CsvRow): boolean {
 
 export function parseCsvTable(fileText: string): Table {
   const text = fileText
-    .replaceAll("\r\n", "\n")
-    .replaceAll("\r", "\n")
+    .replace(/\r\n?/g, "\n")
     .replace(SEPARATOR_DIRECTIVE, "");
   const layout = detectCsvLayout(text);
   if (!layout) throw new ImportFileError("noRows");

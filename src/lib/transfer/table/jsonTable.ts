@@ -1,3 +1,4 @@
+import { parseJson } from "@/lib/parseJson";
 import { FILE_LIMITS, JSON_VERSION, LIST_SEPARATOR } from "../fileFormat";
 import { ImportFileError } from "./ImportFileError";
 import type { Table } from "./types";
@@ -6,15 +7,8 @@ function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new ImportFileError("malformedJson");
-  }
-}
-
 function getEntries(root: unknown): unknown[] {
+  if (root === undefined) throw new ImportFileError("malformedJson");
   if (Array.isArray(root)) return root;
   if (!isObject(root)) throw new ImportFileError("unknownJson");
   const version = Number(formatValue(root.version ?? JSON_VERSION));

@@ -21,10 +21,14 @@ export async function flatMapInSlices<Input, Output>(
 ): Promise<Output[]> {
   const yieldIfDue = createYielder(onYield);
   const outputs: Output[] = [];
+  function appendOutput(input: Input) {
+    const output = transform(input);
+    if (Array.isArray(output)) outputs.push(...output);
+    else outputs.push(output);
+  }
   for (let start = 0; start < inputs.length; start += BATCH_SIZE) {
     if (start > 0) await yieldIfDue();
-    const batch = inputs.slice(start, start + BATCH_SIZE);
-    outputs.push(...batch.flatMap((input) => transform(input)));
+    inputs.slice(start, start + BATCH_SIZE).forEach(appendOutput);
   }
   return outputs;
 }

@@ -1,20 +1,3 @@
-/** Calls `create` on first use only. */
-export function createLazy<Value>(create: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= create());
-}
-
-export function memoizeByKey<Key, Value>(
-  compute: (key: Key) => Value,
-): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return (key) => {
-    let value = cache.get(key);
-    if (value === undefined) cache.set(key, (value = compute(key)));
-    return value;
-  };
-}
-
 const MAX_CACHED_RESULTS = 8;
 
 /** Caches the most recently used results by their JSON arguments, until `source.revision` changes. */
