@@ -3,6 +3,7 @@ import {
   distinctTags,
   ITEM_LIMITS,
   numberOf,
+  PRICE_FIELDS,
   seriesOf,
   TYPE_LAYOUTS,
   type ItemFields,
@@ -14,8 +15,6 @@ export type ItemUpdate = (item: ItemFields) => Partial<ItemFields> | null;
 
 export type BulkPriceField = "purchasePrice" | "currentValue";
 export type BulkTextField = "series" | "set" | "publisher" | "brand";
-
-const PRICE_FIELDS = ["purchasePrice", "currentValue", "targetPrice"] as const;
 
 /** Returns null if `item` would exceed the tag limit. */
 export function addTags(item: ItemFields, addedTags: readonly string[]) {

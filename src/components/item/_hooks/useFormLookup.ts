@@ -1,4 +1,4 @@
-import { readCode, sharedBy } from "@rafta/core/codes";
+import { isSeriesCode, readCode } from "@rafta/core/codes";
 import type { ItemFields, ItemType } from "@rafta/core/item";
 import type { LookupResult } from "@rafta/core/lookup";
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
@@ -19,8 +19,8 @@ import { useLocale } from "./useLocale";
 export type FormLookup = ReturnType<typeof useFormLookup>;
 
 /** Whether `code` identifies a comic's series but not its issue. */
-function isSeriesCode(code: string | null, type: ItemType): boolean {
-  return code !== null && type === "comic" && sharedBy(code, type) === "series";
+function isComicSeriesCode(code: string | null, type: ItemType): boolean {
+  return code !== null && type === "comic" && isSeriesCode(code, type);
 }
 
 /** Looks up `initialCode`, and later each code passed to `lookUpCode`, and prefills the form. */
@@ -36,7 +36,7 @@ export function useFormLookup(initialCode: string | null) {
 
   function isIssueMissing(): boolean {
     const values = form.getValues();
-    return isSeriesCode(code, values.type) && values.issueNumber === "";
+    return isComicSeriesCode(code, values.type) && values.issueNumber === "";
   }
 
   const applyResult = useEffectEvent(
@@ -105,7 +105,7 @@ export function useFormLookup(initialCode: string | null) {
   return {
     status,
     inference,
-    isSeriesCode: isSeriesCode(code, type),
+    isSeriesCode: isComicSeriesCode(code, type),
     lookUpCode,
     acceptSuggestion,
   };

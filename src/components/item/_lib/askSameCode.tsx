@@ -2,12 +2,12 @@ import {
   addCopy,
   canAddCopy,
   leadsWithSeparate,
+  PRICE_FIELDS,
   type ItemFields,
 } from "@rafta/core/item";
 import { ItemSummary } from "@/components/shelf";
 import { i18n } from "@/i18n";
 import { ask, Notice } from "@/ui";
-import { PRICE_FIELDS } from "./formValues";
 
 type SameCodeAnswer = "addCopy" | "saveSeparately";
 

@@ -1,23 +1,23 @@
-import { TYPE_LAYOUTS, type Status } from "@rafta/core/item";
 import {
   PRICE_FIELDS,
-  type FormValues,
-  type PriceFieldName,
-  type TextFieldName,
-} from "./formValues";
+  TYPE_LAYOUTS,
+  type PriceField,
+  type Status,
+} from "@rafta/core/item";
+import type { FormValues, TextFieldName } from "./formValues";
 
 export type InputName = TextFieldName | "tags";
 
 export const MAIN_PRICE_FIELDS = {
   owned: "purchasePrice",
   wishlist: "targetPrice",
-} as const satisfies Record<Status, PriceFieldName>;
+} as const satisfies Record<Status, PriceField>;
 
 /** An entered price is never hidden, because a currency change would relabel it unseen. */
 export function listVisiblePriceFields({
   status,
   enteredFields,
-}: FormValues): PriceFieldName[] {
+}: FormValues): PriceField[] {
   return PRICE_FIELDS.filter(
     (name) =>
       name === MAIN_PRICE_FIELDS[status] ||

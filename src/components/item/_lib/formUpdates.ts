@@ -1,11 +1,14 @@
-import { TYPE_LAYOUTS, type ItemType } from "@rafta/core/item";
+import {
+  isPriceField,
+  PRICE_FIELDS,
+  TYPE_LAYOUTS,
+  type ItemType,
+} from "@rafta/core/item";
 import { amountAsTyped } from "@rafta/core/money";
 import type { Language } from "@rafta/core/text";
 import {
   deriveTitle,
-  isPriceField,
   isTitleDerived,
-  PRICE_FIELDS,
   type FormValues,
   type TextFieldName,
 } from "./formValues";

@@ -1,5 +1,6 @@
 import {
   composeTitle,
+  isPriceField,
   itemFieldsSchema,
   TYPE_LAYOUTS,
   type ItemFields,
@@ -10,13 +11,6 @@ import { photoSchema } from "@rafta/core/records";
 import { LANGUAGES, type Language } from "@rafta/core/text";
 import { z } from "zod";
 import { getChanges } from "./getChanges";
-
-export const PRICE_FIELDS = [
-  "targetPrice",
-  "purchasePrice",
-  "currentValue",
-] as const;
-export type PriceFieldName = (typeof PRICE_FIELDS)[number];
 
 const textValuesSchema = z.object({
   title: z.string(),
@@ -63,10 +57,6 @@ export const formValuesSchema = itemFieldsSchema
     enteredFields: z.array(z.enum([...TEXT_FIELDS, "type"])),
   });
 export type FormValues = z.infer<typeof formValuesSchema>;
-
-export function isPriceField(name: string): name is PriceFieldName {
-  return PRICE_FIELDS.some((field) => field === name);
-}
 
 /** Formats one field of `fields` as the user would type it. */
 export function formatFieldText(

@@ -3,18 +3,16 @@ import { parseCalendarDate, type ParsedDate } from "@rafta/core/dates";
 import {
   ITEM_LIMITS,
   itemFieldsSchema,
+  PRICE_FIELDS,
   TYPE_LAYOUTS,
   type ItemFields,
+  type PriceField,
   type TypeField,
 } from "@rafta/core/item";
 import type { Language } from "@rafta/core/text";
 import type { TFunction } from "i18next";
 import { listVisibleInputs, type InputName } from "./formLayout";
-import {
-  PRICE_FIELDS,
-  type FormValues,
-  type PriceFieldName,
-} from "./formValues";
+import type { FormValues } from "./formValues";
 import { parsePrice, type Locale, type ParsedPrice } from "./parsePrice";
 import { validateTags } from "./validateTags";
 
@@ -34,7 +32,7 @@ export function parseReleaseDate(text: string, language: Language): ParsedDate {
 /** Rejects another currency's sign while a different price field is in the form's currency. */
 export function parseFormPrice(
   values: FormValues,
-  name: PriceFieldName,
+  name: PriceField,
   locale: Locale,
 ): ParsedPrice {
   const { currency } = values;

@@ -1,9 +1,14 @@
 import { codeKey } from "@rafta/core/codes";
-import { addCopy, sameCodeItem, type ItemFields } from "@rafta/core/item";
+import {
+  addCopy,
+  isPriceField,
+  sameCodeItem,
+  type ItemFields,
+} from "@rafta/core/item";
 import type { Item } from "@rafta/core/records";
 import type { Archive, Undo } from "@/lib/archive";
 import type { ItemDraft } from "./drafts";
-import { isPriceField, type FormValues } from "./formValues";
+import type { FormValues } from "./formValues";
 import { getChanges } from "./getChanges";
 
 export interface Submission extends Pick<ItemDraft, "itemId" | "original"> {

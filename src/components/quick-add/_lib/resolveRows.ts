@@ -1,4 +1,4 @@
-import { isComicUpc, readCode, sharedBy } from "@rafta/core/codes";
+import { isComicUpc, isSeriesCode, readCode } from "@rafta/core/codes";
 import {
   blankItem,
   composeTitle,
@@ -47,7 +47,7 @@ function resolveType(row: TrayRow, shelf: Shelf): ItemType {
 function isSeriesOnly(code: string, defaults: ItemFields): boolean {
   const { type, title, series, releaseDate } = defaults;
   if (!TYPE_LAYOUTS[type].number || numberOf(defaults) !== null) return false;
-  if (sharedBy(code, type) === "series") return true;
+  if (isSeriesCode(code, type)) return true;
   const isOneShot = releaseDate !== null || (title !== "" && title !== series);
   return isComicUpc(code, type) && !isOneShot;
 }

@@ -1,15 +1,14 @@
-import type { ItemFields, Status } from "@rafta/core/item";
+import type { ItemFields, PriceField, Status } from "@rafta/core/item";
 import { formatMoney } from "@rafta/core/money";
 import { StyleSheet } from "react-native";
 import { space, typeScale } from "@/theme";
 import { Column, Row, Text } from "@/ui";
 import { useLocale } from "../../_hooks/useLocale";
-import type { PriceFieldName } from "../../_lib/formValues";
 import { calculateGain, multiplyAmount } from "../../_lib/valuation";
 import { GainBanner } from "./GainBanner";
 
 /** The first price that an item has is emphasised. */
-const PRICE_ORDER: Record<Status, PriceFieldName[]> = {
+const PRICE_ORDER: Record<Status, PriceField[]> = {
   owned: ["currentValue", "purchasePrice"],
   wishlist: ["targetPrice", "currentValue", "purchasePrice"],
 };

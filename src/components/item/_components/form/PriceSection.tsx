@@ -1,3 +1,4 @@
+import type { PriceField } from "@rafta/core/item";
 import { useWatch } from "react-hook-form";
 import { Section, TextField } from "@/ui";
 import { useFormValue, useItemForm } from "../../_hooks/useItemForm";
@@ -5,7 +6,6 @@ import { useLocale } from "../../_hooks/useLocale";
 import { useTextInputProps } from "../../_hooks/useTextInputProps";
 import { listVisiblePriceFields } from "../../_lib/formLayout";
 import { selectCurrency } from "../../_lib/formUpdates";
-import type { PriceFieldName } from "../../_lib/formValues";
 import { FieldRow } from "../FieldRow";
 import { ConditionPicker } from "../inputs/ConditionPicker";
 import { CurrencyPicker } from "../inputs/CurrencyPicker";
@@ -15,7 +15,7 @@ function FormPriceInput({
   name,
   currency,
 }: {
-  name: PriceFieldName;
+  name: PriceField;
   currency: string;
 }) {
   return <PriceInput {...useTextInputProps(name)} currency={currency} />;
