@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { radius, space, useTheme } from "@/theme";
 import { Icon, Text } from "@/ui";
 import { usePhotoAddress } from "./_hooks/usePhotoAddress";
-import { TYPE_ICONS } from "./_lib/looks";
+import { TYPE_ICONS } from "./_lib/appearance";
 
 export const COVER_ASPECT_RATIO = 3 / 4;
 

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useLanguage } from "@/i18n";
 import { Column, Icon, Row, Text } from "@/ui";
-import { subtitleOf } from "./_lib/describe";
-import { TYPE_ICONS } from "./_lib/looks";
+import { formatSubtitle } from "./_lib/formatSubtitle";
+import { TYPE_ICONS } from "./_lib/appearance";
 import { ConditionPill } from "./ConditionPill";
 import { ItemCover } from "./ItemCover";
 
@@ -43,7 +43,7 @@ export function ItemSummary({
         <Row gap="xs">
           <Icon name={TYPE_ICONS[item.type]} size={13} tint={item.type} />
           <Text grow variant="caption" color="muted" numberOfLines={1}>
-            {subtitleOf(item) || t(`common.types.${item.type}`)}
+            {formatSubtitle(item) || t(`common.types.${item.type}`)}
           </Text>
         </Row>
         {children ?? (

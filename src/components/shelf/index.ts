@@ -1,5 +1,5 @@
 export { usePhotoAddress } from "./_hooks/usePhotoAddress";
-export { CONDITION_TINTS, TYPE_ICONS } from "./_lib/looks";
+export { CONDITION_TINTS, TYPE_ICONS } from "./_lib/appearance";
 export { ConditionPill } from "./ConditionPill";
 export { CurrencySheet } from "./CurrencySheet";
 export { COVER_ASPECT_RATIO, ItemCover } from "./ItemCover";

@@ -9,7 +9,7 @@ import {
   ASSORTMENT_UPC,
   COMIC_UPC,
   createMatch,
-  LOCALE,
+  NEW_ITEM_SETTINGS,
   MANGA_MATCH,
 } from "./fixtures/tray";
 
@@ -17,7 +17,11 @@ const ISBN = "9780743419260";
 
 async function runCheck(items, code, { match = null, issueText = "" } = {}) {
   const request = { code, match, issueText, defaultType: "figure" };
-  const result = checkCode(await createArchive(items), request, LOCALE);
+  const result = checkCode(
+    await createArchive(items),
+    request,
+    NEW_ITEM_SETTINGS,
+  );
   return {
     verdict: result.verdict,
     titles: result.items.map(({ title }) => title),

@@ -11,7 +11,7 @@ import type { Archive } from "@/lib/archive";
 import { lastItemTypeSlot } from "@/lib/lastItemType";
 import { space } from "@/theme";
 import { Column, Text, TextField } from "@/ui";
-import { useLocale } from "../_hooks/useLocale";
+import { useNewItemSettings } from "../_hooks/useNewItemSettings";
 import { checkCode, type CheckResult } from "../_lib/checkCode";
 import { CheckActions } from "./CheckActions";
 import { MatchingItems } from "./MatchingItems";
@@ -50,15 +50,15 @@ interface Props {
 /** Answers from the archive at once, and refines the answer when the lookup returns. */
 export function CheckResultPanel({ code, onSearch, onPurchase }: Props) {
   const { t } = useTranslation();
-  const locale = useLocale();
+  const settings = useNewItemSettings();
   const [defaultType] = useKept(lastItemTypeSlot);
   const [issueText, setIssueText] = useState("");
   const { status: lookupStatus, result: match } = useLookup(code, defaultType);
   const result = useArchiveRead(
     useCallback(
       (archive: Archive) =>
-        checkCode(archive, { code, match, issueText, defaultType }, locale),
-      [code, match, issueText, defaultType, locale],
+        checkCode(archive, { code, match, issueText, defaultType }, settings),
+      [code, match, issueText, defaultType, settings],
     ),
   );
   const caveatKey = getCaveatKey(result, lookupStatus);

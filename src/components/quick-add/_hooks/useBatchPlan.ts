@@ -6,25 +6,25 @@ import type { Archive } from "@/lib/archive";
 import { planBatch } from "../_lib/planBatch";
 import { resolveRows } from "../_lib/resolveRows";
 import { batchInputSlot, traySlot } from "../_lib/tray";
-import { useLocale } from "./useLocale";
+import { useNewItemSettings } from "./useNewItemSettings";
 
 /** The plan for the current tray. It has no price while `priceError` is set. */
 export function useBatchPlan() {
   const archive = useArchive();
-  const locale = useLocale();
+  const settings = useNewItemSettings();
   const parsePrice = usePriceParser();
   const [trayRows] = useKept(traySlot);
   const [input] = useKept(batchInputSlot);
 
   const resolvedRows = useArchiveRead(
     useCallback(
-      (source: Archive) => resolveRows(trayRows, source, locale),
-      [trayRows, locale],
+      (source: Archive) => resolveRows(trayRows, source, settings),
+      [trayRows, settings],
     ),
   );
 
   const { condition, tags } = input;
-  const selectedCurrency = input.currency ?? locale.currency;
+  const selectedCurrency = input.currency ?? settings.currency;
   const parsedPrice = parsePrice(input.priceText, selectedCurrency);
   const price = parsedPrice.ok ? parsedPrice.amount : null;
   const currency = parsedPrice.ok ? parsedPrice.currency : selectedCurrency;

@@ -20,7 +20,7 @@ import { fold } from "@rafta/core/text";
 import type { Archive } from "@/lib/archive/types";
 import { inferFromShelf } from "@/lib/inference";
 import { fieldsFromLookup } from "@/lib/lookup";
-import type { Locale } from "./resolveRows";
+import type { NewItemSettings } from "./resolveRows";
 
 const MAX_TITLE_CANDIDATES = 30;
 /** Catalogues and collectors disagree on which of these a book is. */
@@ -103,7 +103,7 @@ function findItemsByTitle(archive: Archive, product: ItemFields): Item[] {
 function identifyProduct(
   archive: Archive,
   { code, match, defaultType }: CheckRequest,
-  { language, currency }: Locale,
+  { language, currency }: NewItemSettings,
 ): ItemFields {
   const type =
     archive.findItemsByProduct(code)[0]?.type ??
@@ -129,10 +129,10 @@ function isAssortment(code: string, itemsWithCode: Item[]): boolean {
 export function checkCode(
   archive: Archive,
   request: CheckRequest,
-  locale: Locale,
+  settings: NewItemSettings,
 ): CheckResult {
   const { code, issueText } = request;
-  const product = identifyProduct(archive, request, locale);
+  const product = identifyProduct(archive, request, settings);
   const productItems = archive.findItemsByProduct(code);
   const exactItems = productItems.filter(
     (item) => codeKey(item.code ?? "") === codeKey(code),

@@ -51,7 +51,7 @@ function createDraft(
 }
 
 /** Under a code that a series or an assortment shares, the title must match too. */
-function findSameProduct(candidates: DraftItem[], draft: DraftItem) {
+function findOriginalItem(candidates: DraftItem[], draft: DraftItem) {
   const isSharedCode = sharedBy(draft.code ?? "", draft.type) !== null;
   return sameCodeItem(
     candidates.filter(
@@ -77,7 +77,7 @@ export function planBatch(
     draft: DraftItem,
   ): Duplicate | null {
     const earlierDrafts = getEarlierDrafts(row.code);
-    const original = findSameProduct(
+    const original = findOriginalItem(
       [...archive.findItemsByProduct(row.code), ...earlierDrafts],
       draft,
     );

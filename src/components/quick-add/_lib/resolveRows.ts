@@ -28,7 +28,7 @@ export interface ResolvedRow {
   hasIssueInput: boolean;
 }
 
-export interface Locale {
+export interface NewItemSettings {
   language: Language;
   currency: string;
 }
@@ -67,7 +67,7 @@ function getRowState(
 function resolveRow(
   row: TrayRow,
   shelf: Shelf,
-  { language, currency }: Locale,
+  { language, currency }: NewItemSettings,
 ): ResolvedRow {
   const { edits, match, status } = row;
   const type = resolveType(row, shelf);
@@ -122,11 +122,11 @@ function resolveRow(
 export function resolveRows(
   rows: readonly TrayRow[],
   shelf: Shelf,
-  locale: Locale,
+  settings: NewItemSettings,
 ): ResolvedRow[] {
   const editedItems = rows
     .filter(({ edits }) => edits.title || edits.series || edits.maker)
-    .map((row) => ({ ...resolveRow(row, shelf, locale).fields, id: row.id }));
+    .map((row) => ({ ...resolveRow(row, shelf, settings).fields, id: row.id }));
   const getShelfWithout = extendShelf(shelf, editedItems);
-  return rows.map((row) => resolveRow(row, getShelfWithout(row.id), locale));
+  return rows.map((row) => resolveRow(row, getShelfWithout(row.id), settings));
 }

@@ -7,7 +7,7 @@ import type { Archive } from "@/lib/archive";
 import { copyItems, listCopyableIds, type ArchiveOwner } from "@/lib/sync";
 import { Button, Section, Text } from "@/ui";
 
-/** Keeps another account's itemIds reachable, even if that account no longer exists. */
+/** Keeps another account's items reachable, even if that account no longer exists. */
 export function OtherArchive({ owner }: { owner: ArchiveOwner }) {
   const { t } = useTranslation();
   const device = useDevice();

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Choice, Column, Section } from "@/ui";
 import { useFormValue } from "../../_hooks/useItemForm";
-import { CodeInput } from "./CodeInput";
+import { FormCodeInput } from "./FormCodeInput";
 import { ReleaseDateInput } from "./ReleaseDateInput";
 
 export function DetailsSection({ onLookUp }: { onLookUp(code: string): void }) {
@@ -11,7 +11,7 @@ export function DetailsSection({ onLookUp }: { onLookUp(code: string): void }) {
   return (
     <Section title={t("item.sections.details")}>
       <ReleaseDateInput />
-      <CodeInput onLookUp={onLookUp} />
+      <FormCodeInput onLookUp={onLookUp} />
       <Column gap="none">
         <Choice
           kind="switch"

@@ -7,8 +7,8 @@ import {
 } from "@rafta/core/item";
 import { caseless } from "@rafta/core/text";
 
-/** What places an item, leaving out whatever its title already says. */
-export function subtitleOf(item: ItemFields): string {
+/** Joins the series, number, maker and scale of `item`, omitting a series or number that its title contains. */
+export function formatSubtitle(item: ItemFields): string {
   const title = caseless(item.title);
   const series = seriesOf(item)?.name;
   const number = numberOf(item);

@@ -10,7 +10,7 @@ import { useTextInputProps } from "../../_hooks/useTextInputProps";
 const EAN_13_LENGTH = 13;
 
 /** Calls `onLookUp` after a scan or Enter. */
-export function CodeInput({ onLookUp }: { onLookUp(code: string): void }) {
+export function FormCodeInput({ onLookUp }: { onLookUp(code: string): void }) {
   const { t } = useTranslation();
   const [type] = useFormValue("type");
   const inputProps = useTextInputProps("code");
