@@ -14,6 +14,7 @@ export * from "./components/Pill";
 export * from "./components/Progress";
 export * from "./components/Screen";
 export * from "./components/SearchField";
+export * from "./components/SegmentedControl";
 export * from "./components/Stack";
 export * from "./components/Text";
 export * from "./components/TextField";

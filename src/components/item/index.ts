@@ -3,6 +3,7 @@ export { CurrencyPicker } from "./_components/inputs/CurrencyPicker";
 export { PriceInput } from "./_components/inputs/PriceInput";
 export { SuggestingInput } from "./_components/inputs/SuggestingInput";
 export { TagInput } from "./_components/inputs/TagInput";
+export { TypePicker } from "./_components/inputs/TypePicker";
 export { SourceCredit } from "./_components/SourceCredit";
 export { usePriceParser } from "./_hooks/usePriceParser";
 export { useTagValidator } from "./_hooks/useTagValidator";

@@ -1,10 +1,10 @@
+import { STATUSES } from "@rafta/core/item";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useKept } from "@/hooks/useKept";
 import { lastItemTypeSlot } from "@/lib/lastItemType";
-import { Column, Row, Screen, SectionHeading } from "@/ui";
+import { Column, Row, Screen, SectionHeading, SegmentedControl } from "@/ui";
 import { MethodTile } from "./_components/MethodTile";
-import { StatusSwitch } from "./_components/StatusSwitch";
 import { TrayBanner } from "./_components/TrayBanner";
 import { TypeGrid } from "./_components/TypeGrid";
 import { useAddTarget } from "./_hooks/useAddTarget";
@@ -23,8 +23,12 @@ export function AddScreen() {
       tab
       title={t("common.tabs.add")}
       below={
-        <StatusSwitch
+        <SegmentedControl
+          surface="header"
+          label={t("common.fields.status")}
+          options={STATUSES}
           value={status}
+          getLabel={(option) => t(`quickAdd.add.status.${option}`)}
           onChange={(value) => router.setParams({ status: value })}
         />
       }

@@ -1,10 +1,9 @@
 import { formatCode } from "@rafta/core/codes";
 import { ITEM_LIMITS, ITEM_TYPES, TYPE_LAYOUTS } from "@rafta/core/item";
 import { useTranslation } from "react-i18next";
-import { SuggestingInput } from "@/components/item";
-import { TYPE_ICONS } from "@/components/shelf";
+import { SuggestingInput, TypePicker } from "@/components/item";
 import { asVolume } from "@/lib/lookup";
-import { Button, Chip, Chips, Column, Sheet, TextField } from "@/ui";
+import { Button, Sheet, TextField } from "@/ui";
 import { useBatchPlan } from "../_hooks/useBatchPlan";
 import { useTrayActions } from "../_hooks/useTrayActions";
 
@@ -25,9 +24,11 @@ export function EditRowSheet({ rowId, onClose }: Props) {
   const { row, fields, chips } = plannedRow;
   const { edits } = row;
   const layout = TYPE_LAYOUTS[fields.type];
-  const seriesChips = fields[layout.series]
+  const inferredSeries = fields[layout.series]
     ? []
-    : chips.filter(({ field }) => field === layout.series);
+    : chips
+        .filter(({ field }) => field === layout.series)
+        .map(({ value }) => value);
   const numberText = edits.number?.trim() ?? "";
   const isVolumeInvalid =
     layout.number === "volume" &&
@@ -50,38 +51,19 @@ export function EditRowSheet({ rowId, onClose }: Props) {
         enterKeyHint="done"
         onSubmitEditing={onClose}
       />
-      <Chips role="radiogroup" label={t("common.fields.type")}>
-        {ITEM_TYPES.map((type) => (
-          <Chip
-            key={type}
-            icon={TYPE_ICONS[type]}
-            label={t(`common.types.${type}`)}
-            selected={type === fields.type}
-            onPress={() => editRow(row, { type })}
-          />
-        ))}
-      </Chips>
-      <Column gap="none">
-        <SuggestingInput
-          field={layout.series}
-          type={fields.type}
-          maxLength={ITEM_LIMITS.line}
-          value={edits.series ?? fields[layout.series] ?? ""}
-          onChangeText={(series) => editRow(row, { series })}
-        />
-        {seriesChips.length > 0 && (
-          <Chips label={t("quickAdd.badges.suggested")}>
-            {seriesChips.map(({ value }) => (
-              <Chip
-                key={value}
-                icon="bulb-outline"
-                label={value}
-                onPress={() => editRow(row, { series: value })}
-              />
-            ))}
-          </Chips>
-        )}
-      </Column>
+      <TypePicker
+        types={ITEM_TYPES}
+        value={fields.type}
+        onChange={(type) => editRow(row, { type })}
+      />
+      <SuggestingInput
+        field={layout.series}
+        type={fields.type}
+        maxLength={ITEM_LIMITS.line}
+        value={edits.series ?? fields[layout.series] ?? ""}
+        pinnedSuggestions={inferredSeries}
+        onChangeText={(series) => editRow(row, { series })}
+      />
       {layout.number && (
         <TextField
           label={t(`common.fields.${layout.number}`)}
