@@ -3,6 +3,7 @@ import type { RefObject } from "react";
 import type { FieldErrors } from "react-hook-form";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useArchive } from "@/hooks/useArchive";
+import { KEEP_LOCK, useExclusiveTask } from "@/hooks/useExclusiveTask";
 import { useKept } from "@/hooks/useKept";
 import { lastItemTypeSlot } from "@/lib/lastItemType";
 import type { ItemDraft } from "../_lib/drafts";
@@ -10,7 +11,6 @@ import { listVisibleInputs } from "../_lib/formLayout";
 import type { FormValues } from "../_lib/formValues";
 import { submitItem } from "../_lib/submitItem";
 import { useItemForm } from "./useItemForm";
-import { useSubmitLock } from "./useSubmitLock";
 
 interface SubmitOptions {
   getMessage(fields: ItemFields): string;
@@ -29,7 +29,7 @@ export function useFormSubmit(
   const archive = useArchive();
   const { form } = useItemForm();
   const [, setLastItemType] = useKept(lastItemTypeSlot);
-  const { isSubmitting, runLocked } = useSubmitLock();
+  const { isRunning: isSubmitting, runTask } = useExclusiveTask();
 
   async function saveFields(
     fields: ItemFields,
@@ -43,10 +43,10 @@ export function useFormSubmit(
       newPhotos: values.newPhotos,
     };
     const itemId = await submitItem(archive, submission, getMessage(fields));
-    if (itemId === null) return false;
+    if (itemId === null) return;
     if (!draft.original) setLastItemType(fields.type);
     await onSaved({ itemId, fields, values });
-    return true;
+    return KEEP_LOCK;
   }
 
   function focusFirstError(errors: FieldErrors<FormValues>) {
@@ -60,7 +60,7 @@ export function useFormSubmit(
 
   function submitForm(options: SubmitOptions) {
     const submit = form.handleSubmit(
-      (fields) => runLocked(() => saveFields(fields, options)),
+      (fields) => runTask(() => saveFields(fields, options)),
       focusFirstError,
     );
     void submit();

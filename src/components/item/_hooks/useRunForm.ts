@@ -5,6 +5,7 @@ import { useMemo, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import { v5 as createUuidV5 } from "uuid";
 import { useArchive } from "@/hooks/useArchive";
+import { KEEP_LOCK, useExclusiveTask } from "@/hooks/useExclusiveTask";
 import { useDefaultCurrency, useKept } from "@/hooks/useKept";
 import { runWrite } from "@/hooks/write";
 import { lastItemTypeSlot } from "@/lib/lastItemType";
@@ -21,7 +22,6 @@ import {
 } from "../_lib/run";
 import { useDraft } from "./useDraft";
 import { useLocale } from "./useLocale";
-import { useSubmitLock } from "./useSubmitLock";
 
 export type RunForm = ReturnType<typeof useRunForm>;
 
@@ -32,7 +32,7 @@ export function useRunForm() {
   const currency = useDefaultCurrency();
   const [, setLastItemType] = useKept(lastItemTypeSlot);
   const draftHandle = useDraft(runDraftsSlot, "/item/run");
-  const { isSubmitting, runLocked } = useSubmitLock();
+  const { isRunning: isSubmitting, runTask } = useExclusiveTask();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [idNamespace] = useState(randomUUID);
   const inputsRef = useRef<Partial<Record<RunInputName, TextInput | null>>>({});
@@ -92,18 +92,18 @@ export function useRunForm() {
       (progress) => archive.saveRecords({ items }, progress),
       locale.t("item.run.added", { count: items.length }),
     );
-    if (!isSaved) return false;
+    if (!isSaved) return;
     setLastItemType(type);
     await draftHandle.close();
     router.dismissTo(values.status === "owned" ? "/" : "/wishlist");
-    return true;
+    return KEEP_LOCK;
   }
 
   function submitRun() {
     setHasSubmitted(true);
     const invalidInput = RUN_INPUTS.find((name) => plan.errors[name]);
     if (invalidInput) focusInput(invalidInput);
-    else void runLocked(saveRun);
+    else void runTask(saveRun);
   }
 
   return {

@@ -1,9 +1,9 @@
 import { useState, type ComponentProps } from "react";
 import { useTranslation } from "react-i18next";
+import { useExclusiveTask } from "@/hooks/useExclusiveTask";
 import { showSaveFailure } from "@/hooks/write";
 import type { Progress } from "@/lib/archive";
 import { Button, ProgressBar } from "@/ui";
-import { useExclusiveTask } from "../_hooks/useExclusiveTask";
 
 interface Props extends Omit<ComponentProps<typeof Button>, "onPress"> {
   runWrite(onProgress: Progress): Promise<void>;
@@ -13,12 +13,14 @@ interface Props extends Omit<ComponentProps<typeof Button>, "onPress"> {
 export function ProgressButton({ runWrite, busy, ...buttonProps }: Props) {
   const { t } = useTranslation();
   const [progress, setProgress] = useState({ done: 0, total: 1 });
-  const { isRunning, runTask } = useExclusiveTask(showSaveFailure);
+  const { isRunning, runTask } = useExclusiveTask();
 
   function startWrite() {
     void runTask(() => {
       setProgress({ done: 0, total: 1 });
-      return runWrite((done, total) => setProgress({ done, total }));
+      return runWrite((done, total) => setProgress({ done, total })).catch(
+        showSaveFailure,
+      );
     });
   }
 

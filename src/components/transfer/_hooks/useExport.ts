@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "@/hooks/useAccount";
 import { useArchive } from "@/hooks/useArchive";
+import { useExclusiveTask } from "@/hooks/useExclusiveTask";
 import {
   planExport,
   serializePart,
@@ -11,7 +12,6 @@ import {
 } from "@/lib/transfer";
 import { useServices } from "@/services/context";
 import { showSnack } from "@/ui";
-import { useExclusiveTask } from "./useExclusiveTask";
 
 const DEFAULT_OPTIONS: ExportOptions = { format: "csv", scope: "all" };
 
@@ -29,9 +29,7 @@ export function useExport() {
   /** Empty unless a multi-part export has started. */
   const [parts, setParts] = useState<ExportPart[]>([]);
   const [sharedIndexes, setSharedIndexes] = useState<number[]>([]);
-  const { isRunning, runTask } = useExclusiveTask(() =>
-    showSnack({ failure: true, message: t("transfer.export.failed") }),
-  );
+  const { isRunning, runTask } = useExclusiveTask();
 
   function changeOptions(changes: Partial<ExportOptions>) {
     setOptions({ ...options, ...changes });
@@ -39,18 +37,22 @@ export function useExport() {
     setSharedIndexes([]);
   }
 
+  async function exportPart(partIndex: number) {
+    const allParts =
+      parts.length > 0 ? parts : await planExport(archive, options);
+    const part = allParts[partIndex];
+    if (!part) return;
+    const file = await serializePart(archive, part, userId, decimalMark);
+    await documents.share(file);
+    if (allParts.length === 1) return;
+    setParts(allParts);
+    setSharedIndexes([...sharedIndexes, partIndex]);
+  }
+
   function sharePart(partIndex: number) {
-    return runTask(async () => {
-      const allParts =
-        parts.length > 0 ? parts : await planExport(archive, options);
-      const part = allParts[partIndex];
-      if (!part) return;
-      const file = await serializePart(archive, part, userId, decimalMark);
-      await documents.share(file);
-      if (allParts.length === 1) return;
-      setParts(allParts);
-      setSharedIndexes([...sharedIndexes, partIndex]);
-    });
+    runTask(() => exportPart(partIndex)).catch(() =>
+      showSnack({ failure: true, message: t("transfer.export.failed") }),
+    );
   }
 
   return {

@@ -5,6 +5,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { submitItem, usePriceParser } from "@/components/item";
 import { useArchive } from "@/hooks/useArchive";
+import { useExclusiveTask } from "@/hooks/useExclusiveTask";
 import { useLanguage } from "@/i18n";
 import { getPurchaseFields } from "../_lib/purchase";
 
@@ -18,7 +19,7 @@ export function usePurchaseForm(item: Item, onSaved: () => void) {
   );
   const [currency, setCurrency] = useState(item.currency);
   const [error, setError] = useState<string>();
-  const [isSaving, setIsSaving] = useState(false);
+  const { isRunning: isSaving, runTask } = useExclusiveTask();
   const isCurrencyLocked = item.currentValue !== null;
 
   function changePriceText(text: string) {
@@ -26,11 +27,9 @@ export function usePurchaseForm(item: Item, onSaved: () => void) {
     setError(undefined);
   }
 
-  async function submitForm() {
-    if (isSaving) return;
+  async function savePurchase() {
     const price = parsePrice(priceText, currency, { isCurrencyLocked });
     if (!price.ok) return setError(price.error);
-    setIsSaving(true);
     const original = itemFieldsSchema.parse(item);
     const fields = { ...original, ...getPurchaseFields(original, price) };
     const savedId = await submitItem(
@@ -38,7 +37,6 @@ export function usePurchaseForm(item: Item, onSaved: () => void) {
       { itemId: item.id, original, fields, newPhotos: [] },
       t("wishlist.moved", { title: item.title }),
     );
-    setIsSaving(false);
     if (savedId !== null) onSaved();
   }
 
@@ -50,6 +48,6 @@ export function usePurchaseForm(item: Item, onSaved: () => void) {
     isCurrencyLocked,
     error,
     isSaving,
-    submitForm,
+    submitForm: () => runTask(savePurchase),
   };
 }
