@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { themedStyles } from "@/theme";
-import { Button, EmptyState, openAppSettings } from "@/ui";
+import { Button, openAppSettings, ScrollingEmptyState } from "@/ui";
 import { Viewfinder } from "./_components/Viewfinder";
 import type { ScanOptions } from "./_hooks/useBarcodeEvents";
 import { useCameraAccess } from "./_hooks/useCameraAccess";
@@ -26,15 +26,13 @@ export function Scanner({ isCompact, children, ...scanOptions }: Props) {
   function renderError(reason: "denied" | "failed", action: ReactNode) {
     if (isCompact) return null;
     return (
-      <ScrollView contentContainerStyle={styles.error}>
-        <EmptyState
-          icon="camera-outline"
-          title={t(`scanner.${reason}.title`)}
-          message={t(`scanner.${reason}.message`)}
-        >
-          {action}
-        </EmptyState>
-      </ScrollView>
+      <ScrollingEmptyState
+        icon="camera-outline"
+        title={t(`scanner.${reason}.title`)}
+        message={t(`scanner.${reason}.message`)}
+      >
+        {action}
+      </ScrollingEmptyState>
     );
   }
 
@@ -80,5 +78,4 @@ const useStyles = themedStyles(({ colors }) => ({
   preview: { overflow: "hidden", backgroundColor: colors.stage },
   full: { flexGrow: 1 },
   compact: { height: COMPACT_HEIGHT },
-  error: { flexGrow: 1 },
 }));

@@ -5,3 +5,4 @@ export { CurrencySheet } from "./CurrencySheet";
 export { COVER_ASPECT_RATIO, ItemCover } from "./ItemCover";
 export { ItemRow } from "./ItemRow";
 export { ItemPrice, ItemSummary } from "./ItemSummary";
+export { WishlistPill } from "./WishlistPill";

@@ -91,7 +91,7 @@ export const collection = {
       "{count, plural, one {# item} other {# items}} moved to the wishlist",
     deleteTitle:
       "{count, plural, one {Delete # item?} other {Delete # items?}}",
-    deleteMessage: "Deleted items stay in Recently deleted for 30 days.",
+    deleteMessage: "Deleted items stay in Recently deleted for {days} days.",
     deleted: "{count, plural, one {# item} other {# items}} deleted",
   },
   tags: {

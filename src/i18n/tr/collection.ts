@@ -92,7 +92,7 @@ export const collection: typeof english = {
     },
     moved: "{count, number} parça istek listesine taşındı",
     deleteTitle: "{count, number} parça silinsin mi?",
-    deleteMessage: "Sildiklerin 30 gün boyunca Son silinenler’de kalır.",
+    deleteMessage: "Sildiklerin {days} gün boyunca Son silinenler’de kalır.",
     deleted: "{count, number} parça silindi",
   },
   tags: {

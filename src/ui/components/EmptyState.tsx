@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { space, type TintName } from "@/theme";
 import type { IconName } from "./Icon";
 import { IconDisc } from "./IconDisc";
@@ -40,7 +40,20 @@ export function EmptyState({ icon, title, message, tint, children }: Props) {
   );
 }
 
+/** For a parent that does not scroll, where large text would be clipped. */
+export function ScrollingEmptyState(props: Props) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}
+    >
+      <EmptyState {...props} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   state: {
     flexGrow: 1,
     alignItems: "center",

@@ -1,31 +1,26 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
-import { Button, EmptyState } from "@/ui";
+import { Button, ScrollingEmptyState } from "@/ui";
 
 export function EmptyCollection() {
   const { t } = useTranslation();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <EmptyState
-        icon="library-outline"
-        title={t("collection.empty.title")}
-        message={t("collection.empty.message")}
-      >
-        <Button
-          icon="add"
-          label={t("common.tabs.add")}
-          onPress={() => router.navigate("/add")}
-        />
-        <Button
-          kind="secondary"
-          icon="download-outline"
-          label={t("settings.import")}
-          onPress={() => router.navigate("/import")}
-        />
-      </EmptyState>
-    </ScrollView>
+    <ScrollingEmptyState
+      icon="library-outline"
+      title={t("collection.empty.title")}
+      message={t("collection.empty.message")}
+    >
+      <Button
+        icon="add"
+        label={t("common.tabs.add")}
+        onPress={() => router.navigate("/add")}
+      />
+      <Button
+        kind="secondary"
+        icon="download-outline"
+        label={t("settings.import")}
+        onPress={() => router.navigate("/import")}
+      />
+    </ScrollingEmptyState>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,3 +1,4 @@
+import { RESTORE_DAYS } from "@rafta/core/records";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
 import { runWrite } from "@/hooks/write";
@@ -59,7 +60,7 @@ export function useSelectionActions() {
   async function deleteSelectedItems() {
     const isConfirmed = await ask({
       title: t("collection.bulk.deleteTitle", { count }),
-      message: t("collection.bulk.deleteMessage"),
+      message: t("collection.bulk.deleteMessage", { days: RESTORE_DAYS }),
       answers: [{ value: true, label: t("common.delete"), kind: "danger" }],
     });
     if (!isConfirmed) return;

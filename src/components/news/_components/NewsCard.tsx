@@ -1,11 +1,10 @@
-import { formatCalendarDate } from "@rafta/core/dates";
 import type { NewsItem } from "@rafta/core/news";
-import { lightFormat } from "date-fns/lightFormat";
 import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { TYPE_ICONS } from "@/components/shelf";
 import { useLanguage } from "@/i18n";
+import { formatDate } from "@/i18n/dateTime";
 import { space, useTheme } from "@/theme";
 import { Card, Pill, Row, showSnack, Text, Touchable } from "@/ui";
 
@@ -14,10 +13,7 @@ export function NewsCard({ newsItem }: { newsItem: NewsItem }) {
   const { colors } = useTheme();
   const language = useLanguage();
   const { title, source, url, publishedAt, types } = newsItem;
-  const date = formatCalendarDate(
-    lightFormat(publishedAt, "yyyy-MM-dd"),
-    language,
-  );
+  const date = formatDate(new Date(publishedAt), language);
 
   // Android rejects when no browser is installed.
   const openArticle = () =>

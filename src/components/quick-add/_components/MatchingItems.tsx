@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ConditionPill, ItemRow } from "@/components/shelf";
+import { ConditionPill, ItemRow, WishlistPill } from "@/components/shelf";
 import { space } from "@/theme";
 import { Button, Column, Pill, Row, SearchField, Text } from "@/ui";
 import { useAttachCode } from "../_hooks/useAttachCode";
@@ -53,11 +53,7 @@ export function MatchingItems({ code, result: { verdict, items } }: Props) {
                     label={t("quickAdd.check.copies", { count: item.quantity })}
                   />
                 ) : (
-                  <Pill
-                    tint="brand"
-                    icon="heart"
-                    label={t("common.tabs.wishlist")}
-                  />
+                  <WishlistPill />
                 )}
                 {item.condition && <ConditionPill condition={item.condition} />}
               </Row>

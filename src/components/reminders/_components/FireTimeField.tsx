@@ -4,10 +4,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useLanguage } from "@/i18n";
+import { formatDate, formatTime } from "@/i18n/dateTime";
 import { useServices } from "@/services/context";
 import { Button, Chip, Chips, Column, Row, Text, useAnnouncement } from "@/ui";
 import { combineDateAndTime, listDatePresets } from "../_lib/fireTime";
-import { formatDate, formatTime } from "../_lib/formatFireTime";
 
 type PickerMode = "date" | "time";
 

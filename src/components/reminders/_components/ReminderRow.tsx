@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { useArchive } from "@/hooks/useArchive";
 import { runWrite } from "@/hooks/write";
 import { useLanguage } from "@/i18n";
+import { formatDate, formatTime } from "@/i18n/dateTime";
 import { size, space } from "@/theme";
 import { Card, IconButton, Pill, Row, Text, Touchable } from "@/ui";
 import { useIsDue } from "../_hooks/useIsDue";
-import { formatDate, formatTime } from "../_lib/formatFireTime";
 
 interface Props {
   reminder: Reminder;

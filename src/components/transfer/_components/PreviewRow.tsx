@@ -1,5 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { ConditionPill, ItemPrice, ItemSummary } from "@/components/shelf";
+import {
+  ConditionPill,
+  ItemPrice,
+  ItemSummary,
+  WishlistPill,
+} from "@/components/shelf";
 import type { ParsedRow, Table } from "@/lib/transfer";
 import { space, themedStyles } from "@/theme";
 import { Column, IconDisc, Pill, Row, Text } from "@/ui";
@@ -36,9 +41,7 @@ export function PreviewRow({
         <Row wrap style={styles.facts}>
           <ItemPrice item={item} />
           {item.condition && <ConditionPill condition={item.condition} />}
-          {item.status === "wishlist" && (
-            <Pill icon="heart" tint="brand" label={t("common.tabs.wishlist")} />
-          )}
+          {item.status === "wishlist" && <WishlistPill />}
           {skip && <Pill label={t("transfer.diagnostics.importedBefore")} />}
         </Row>
       </ItemSummary>

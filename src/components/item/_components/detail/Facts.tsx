@@ -1,9 +1,8 @@
 import { formatCode } from "@rafta/core/codes";
-import { formatCalendarDate } from "@rafta/core/dates";
 import { TYPE_LAYOUTS } from "@rafta/core/item";
 import type { Item } from "@rafta/core/records";
-import { formatISO } from "date-fns/formatISO";
 import { StyleSheet } from "react-native";
+import { formatDate } from "@/i18n/dateTime";
 import { space } from "@/theme";
 import { Column, Row, Section, Text } from "@/ui";
 import { useLocale } from "../../_hooks/useLocale";
@@ -17,7 +16,6 @@ export function Facts({ item }: { item: Item }) {
     "releaseDate",
     "quantity",
   ] as const;
-  const addedDate = formatISO(item.createdAt, { representation: "date" });
   const facts = [
     ...fieldNames.map((name) => ({
       label: t(`common.fields.${name}`),
@@ -25,7 +23,7 @@ export function Facts({ item }: { item: Item }) {
     })),
     {
       label: t("item.detail.addedOn"),
-      value: formatCalendarDate(addedDate, language),
+      value: formatDate(item.createdAt, language),
     },
     { label: t("common.fields.code"), value: formatCode(item.code ?? "") },
   ].filter(({ value }) => value !== "");

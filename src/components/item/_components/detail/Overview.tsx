@@ -1,6 +1,6 @@
 import type { Item } from "@rafta/core/records";
 import { useTranslation } from "react-i18next";
-import { ConditionPill } from "@/components/shelf";
+import { ConditionPill, WishlistPill } from "@/components/shelf";
 import { Card, Pill, Row, Text } from "@/ui";
 import { Prices } from "./Prices";
 
@@ -14,9 +14,7 @@ export function Overview({ item }: { item: Item }) {
       </Text>
       {(isOnWishlist || item.condition !== null || item.tags.length > 0) && (
         <Row wrap>
-          {isOnWishlist && (
-            <Pill tint="brand" icon="heart" label={t("item.form.wishlist")} />
-          )}
+          {isOnWishlist && <WishlistPill />}
           {item.condition && <ConditionPill condition={item.condition} />}
           {item.tags.map((tag) => (
             <Pill key={tag} icon="pricetag-outline" label={tag} />

@@ -1,8 +1,8 @@
 import { formatCalendarDate } from "@rafta/core/dates";
-import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { Keyboard } from "react-native";
+import { formatDate } from "@/i18n/dateTime";
 import { useServices } from "@/services/context";
 import { IconButton, TextField } from "@/ui";
 import { useLocale } from "../../_hooks/useLocale";
@@ -23,11 +23,10 @@ export function ReleaseDateInput() {
     setIsPicking(true);
   }
 
-  // parseISO and formatISO both use local time, so the day is the same in every time zone.
+  // parseISO and formatDate both use local time, so the day is the same in every time zone.
   function handlePick(date: Date) {
     setIsPicking(false);
-    const pickedDate = formatISO(date, { representation: "date" });
-    inputProps.onChangeText(formatCalendarDate(pickedDate, language));
+    inputProps.onChangeText(formatDate(date, language));
   }
 
   return (

@@ -15,7 +15,6 @@ interface Props {
   /** Includes the tag being typed, so saving without pressing Enter keeps it. */
   value: readonly string[];
   onChange(tags: string[]): void;
-  label?: string;
   error?: string;
   /** Called when Enter is pressed while the input is empty. */
   onSubmitEmpty?(): void;
@@ -25,7 +24,6 @@ export function TagInput({
   ref,
   value,
   onChange,
-  label,
   error,
   onSubmitEmpty,
 }: Props) {
@@ -57,7 +55,7 @@ export function TagInput({
     <Column gap="none">
       <TextField
         ref={ref}
-        label={label ?? t("common.fields.tags")}
+        label={t("common.fields.tags")}
         placeholder={t("item.tags.placeholder")}
         value={text}
         error={validateTags(value, t) ?? error}
