@@ -24,6 +24,6 @@ export * from "./goBack";
 export * from "./openAppSettings";
 export * from "./overlays/Dialog";
 export * from "./overlays/Sheet";
-export { dismissSuccessSnack, showSnack } from "./overlays/Snackbar";
+export { dismissUndoSnack, showSnack } from "./overlays/Snackbar";
 export * from "./useAnnouncement";
 export * from "./overlays/PickerSheet";

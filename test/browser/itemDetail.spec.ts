@@ -53,6 +53,15 @@ test("an item moves to the wishlist", async ({ page }) => {
   await expect(getItemCards(page)).toContainText(["Saga #7"]);
 });
 
+test("Undo does not follow into the edit form", async ({ page }) => {
+  await getButton(page, "Move to wishlist").click();
+  await expect(getButton(page, "Undo")).toBeVisible();
+  await getButton(page, "Edit").click();
+  await expect(getButton(page, "Save")).toBeVisible();
+  // The timeout is below the 10 s after which the snackbar hides by itself.
+  await expect(getButton(page, "Undo")).toBeHidden({ timeout: 5_000 });
+});
+
 test("a comic saved as a card keeps its series and issue", async ({ page }) => {
   await getButton(page, "Edit").click();
   await getRadio(page, "Card").click();

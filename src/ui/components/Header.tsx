@@ -4,7 +4,6 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size, space, themedStyles } from "@/theme";
 import { goBack } from "../goBack";
-import { dismissSuccessSnack } from "../overlays/Snackbar";
 import { IconButton } from "./IconButton";
 import { Row } from "./Stack";
 import { Text } from "./Text";
@@ -13,7 +12,6 @@ export interface HeaderProps {
   title: string;
   /** A tab's own screen has no way back. */
   tab?: boolean;
-  onBack?(): void;
   /** Before the title of a tab. */
   start?: ReactNode;
   /** Icon buttons in the colour `onFill`. */
@@ -22,14 +20,7 @@ export interface HeaderProps {
   below?: ReactNode;
 }
 
-export function Header({
-  title,
-  tab,
-  onBack = goBack,
-  start,
-  actions,
-  below,
-}: HeaderProps) {
+export function Header({ title, tab, start, actions, below }: HeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -43,10 +34,7 @@ export function Header({
               icon="arrow-back"
               color="onFill"
               label={t("common.back")}
-              onPress={() => {
-                dismissSuccessSnack();
-                onBack();
-              }}
+              onPress={goBack}
             />
           )}
           <Text

@@ -31,10 +31,9 @@ export function showSnack(snack: Snack | null) {
     );
 }
 
-/** Hides a success snackbar, so that its Undo cannot cover a control on the next screen. */
-export function dismissSuccessSnack() {
+export function dismissUndoSnack() {
   const snack = useSnack.getState();
-  if (snack && !snack.failure && !snack.progress) showSnack(null);
+  if (snack?.action && !snack.failure) showSnack(null);
 }
 
 export function Snackbar() {

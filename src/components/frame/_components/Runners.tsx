@@ -1,3 +1,4 @@
+import { useSegments } from "expo-router";
 import { useEffect } from "react";
 import { DraftRunner } from "@/components/item";
 import { ProRunner } from "@/components/pro";
@@ -9,6 +10,19 @@ import { useArchive } from "@/hooks/useArchive";
 import { useKept } from "@/hooks/useKept";
 import { i18n, phoneLanguage } from "@/i18n";
 import { languageSlot } from "@/lib/settings";
+import { dismissUndoSnack } from "@/ui";
+
+/** The screens that a save opens to show its result. */
+const RESULT_ROUTES = ["(tabs)", "(tabs)/wishlist", "item/[id]"];
+
+/** Hides Undo on navigation to a screen outside `RESULT_ROUTES`, where it would only cover a control. */
+function UndoRunner() {
+  const route = useSegments().join("/");
+  useEffect(() => {
+    if (!RESULT_ROUTES.includes(route)) dismissUndoSnack();
+  }, [route]);
+  return null;
+}
 
 function LanguageRunner() {
   const archive = useArchive();
@@ -26,6 +40,7 @@ export function Runners() {
   return (
     <>
       <LanguageRunner />
+      <UndoRunner />
       <DraftRunner />
       <ProRunner />
       <ReminderRunner />
