@@ -49,6 +49,17 @@ test("About shows the version and the data credits", async ({ page }) => {
   await expectAccessible(page);
 });
 
+test("a link that cannot be opened shows a failure", async ({ page }) => {
+  await page.addInitScript(() => {
+    window.open = () => {
+      throw new Error("No browser is installed.");
+    };
+  });
+  await page.goto("/about");
+  await getButton(page, "Grand Comics Database").click();
+  await expect(getText(page, /^Could not open the page/)).toBeVisible();
+});
+
 test("an unknown route links back to the collection", async ({ page }) => {
   await page.goto("/unknown");
   await expect(getText(page, "Page not found")).toBeVisible();

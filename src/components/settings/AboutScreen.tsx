@@ -1,6 +1,5 @@
 import { SOURCE_CREDITS } from "@rafta/core/lookup";
 import Constants from "expo-constants";
-import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { radius, space, themedStyles } from "@/theme";
@@ -10,6 +9,7 @@ import {
   Logo,
   Menu,
   MenuTile,
+  openWebPage,
   Row,
   Screen,
   Section,
@@ -59,7 +59,7 @@ export function AboutScreen() {
             icon="open-outline"
             label={name}
             detail={licence}
-            onPress={() => void openBrowserAsync(url)}
+            onPress={() => openWebPage(url)}
           />
         ))}
       </Menu>

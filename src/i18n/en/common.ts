@@ -66,6 +66,8 @@ export const common = {
   saveRefused:
     "Not saved: an item would go over a limit, such as 20 tags or 200 characters in a field.",
   settingsUnavailable: "Open your phone’s Settings and choose Rafta.",
+  browserFailed:
+    "Could not open the page. Check that your phone has a browser.",
   favoriteOf: "Favourite: {title}",
   currencies: {
     TRY: "Turkish lira",

@@ -2,8 +2,6 @@ export const news = {
   title: "News",
   refresh: "Refresh",
   offline: "Offline — showing saved news",
-  browserFailed:
-    "Could not open the story. Check that your phone has a browser.",
   empty: {
     title: "No news yet",
     message: "There are no headlines in your language right now.",

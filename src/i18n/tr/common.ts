@@ -68,6 +68,8 @@ export const common: typeof english = {
   saveRefused:
     "Kaydedilmedi: bir parça, 20 etiket ya da alan başına 200 karakter gibi bir sınırı aşıyor.",
   settingsUnavailable: "Telefonunun Ayarlar’ını aç ve Rafta’yı seç.",
+  browserFailed:
+    "Sayfa açılamadı. Telefonunda bir tarayıcı olduğundan emin ol.",
   favoriteOf: "Favori: {title}",
   currencies: {
     TRY: "Türk lirası",

@@ -4,8 +4,6 @@ export const news: typeof english = {
   title: "Haberler",
   refresh: "Yenile",
   offline: "Çevrimdışı — kayıtlı haberler gösteriliyor",
-  browserFailed:
-    "Haber açılamadı. Telefonunda bir tarayıcı olduğundan emin ol.",
   empty: {
     title: "Henüz haber yok",
     message: "Şu anda senin dilinde haber bulunmuyor.",

@@ -1,9 +1,8 @@
 import { SOURCE_CREDITS } from "@rafta/core/lookup";
-import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { size } from "@/theme";
-import { Text, Touchable } from "@/ui";
+import { openWebPage, Text, Touchable } from "@/ui";
 
 /** Links to the catalogue named by `source`. Renders nothing if it needs no credit. */
 export function SourceCredit({ source }: { source: string | null }) {
@@ -13,7 +12,7 @@ export function SourceCredit({ source }: { source: string | null }) {
   return (
     <Touchable
       role="link"
-      onPress={() => void openBrowserAsync(credit.url)}
+      onPress={() => openWebPage(credit.url)}
       style={styles.link}
     >
       <Text variant="caption" color="muted" style={styles.label}>

@@ -1,12 +1,11 @@
 import type { NewsItem } from "@rafta/core/news";
-import { openBrowserAsync } from "expo-web-browser";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { TYPE_ICONS } from "@/components/shelf";
 import { useLanguage } from "@/i18n";
 import { formatDate } from "@/i18n/dateTime";
 import { space, useTheme } from "@/theme";
-import { Card, Pill, Row, showSnack, Text, Touchable } from "@/ui";
+import { Card, openWebPage, Pill, Row, Text, Touchable } from "@/ui";
 
 export function NewsCard({ newsItem }: { newsItem: NewsItem }) {
   const { t } = useTranslation();
@@ -15,11 +14,7 @@ export function NewsCard({ newsItem }: { newsItem: NewsItem }) {
   const { title, source, url, publishedAt, types } = newsItem;
   const date = formatDate(new Date(publishedAt), language);
 
-  // Android rejects when no browser is installed.
-  const openArticle = () =>
-    openBrowserAsync(url, { controlsColor: colors.accent }).catch(() =>
-      showSnack({ failure: true, message: t("news.browserFailed") }),
-    );
+  const openArticle = () => openWebPage(url, { controlsColor: colors.accent });
 
   return (
     <Touchable testID="news-card" onPress={openArticle} style={styles.spacing}>
