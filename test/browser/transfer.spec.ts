@@ -141,6 +141,15 @@ test("an ambiguous price column blocks the import until it is answered", async (
   await expect(getButton(page, "Import 1 item")).toBeEnabled();
 });
 
+test("cancelling Change file keeps the preview", async ({ page }) => {
+  await openPreview(page, THREE_ROW_CSV);
+  const chooserPromise = page.waitForEvent("filechooser");
+  await getButton(page, "Change file").click();
+  await (await chooserPromise).element().dispatchEvent("cancel");
+  await getButton(page, "Import 2 items").click();
+  await expect(getText(page, "2 added")).toBeVisible();
+});
+
 test("the preview shows only the first 20 rows", async ({ page }) => {
   await openPreview(page, `title,type\n${"Saga,comic\n".repeat(25)}`);
   await expect(getText(page, "and 5 more rows")).toBeVisible();

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { useState } from "react";
+import { useExclusiveTask } from "@/hooks/useExclusiveTask";
 import { ImportFileError, readTable, type Table } from "@/lib/transfer";
 import { useServices } from "@/services/context";
 
@@ -31,15 +32,19 @@ export function useImportFile() {
   const { documents, photoFiles } = useServices();
   const [file, setFile] = useState<ImportFileState>({ status: "idle" });
 
+  // The picker rejects a second call while it is open.
+  const { runTask } = useExclusiveTask();
+
   function closeFile() {
     setFile({ status: "idle" });
   }
 
-  async function chooseFile() {
-    setFile({ status: "loading" });
+  /** Cancelling the picker keeps the loaded file and its mapping. */
+  async function pickAndLoadFile() {
     try {
       const asset = await pickDocument();
-      if (!asset) return closeFile();
+      if (!asset) return;
+      setFile({ status: "loading" });
       const { name, size, uri } = asset;
       const readBytes = () => documents.read(uri);
       const table = await readTable({ name, size, readBytes });
@@ -54,5 +59,5 @@ export function useImportFile() {
     }
   }
 
-  return { file, chooseFile, closeFile };
+  return { file, chooseFile: () => runTask(pickAndLoadFile), closeFile };
 }
