@@ -6,6 +6,7 @@ import {
   getButton,
   getField,
   getItemCards,
+  getRadio,
   getTab,
   getText,
   test,
@@ -95,6 +96,30 @@ test("acceptance 7: Got it moves the item to the collection with its purchase pr
   await getItemCards(page).getByText(WISHLIST_ITEM.title).click();
   await getButton(page, "Edit").click();
   await expect(getField(page, "Purchase price")).toHaveValue("8");
+});
+
+test("Move to collection on the detail screen asks for the price", async ({
+  page,
+}) => {
+  await openAppWithItems(page, [WISHLIST_ITEM], "/wishlist");
+  await getItemCards(page).getByText(WISHLIST_ITEM.title).click();
+  await getButton(page, "Move to collection").click();
+  await getField(page, "Purchase price").fill("8");
+  await getButton(page, "Save").click();
+  await expect(getText(page, "Purchase price$8.00")).toBeVisible();
+});
+
+test("a currency selected after typing a sign is the one saved", async ({
+  page,
+}) => {
+  await openAppWithItems(page, [WISHLIST_ITEM], "/wishlist");
+  await getButton(page, "Got it").click();
+  await getField(page, "Purchase price").fill("€8");
+  await getButton(page, "Currency").click();
+  await getRadio(page, "GBP · Pound sterling").click();
+  await getButton(page, "Save").click();
+  await getTab(page, "Collection").click();
+  await expect(getItemCards(page)).toHaveText([/£8\.00/]);
 });
 
 test("Got it shows an error for an invalid price", async ({ page }) => {

@@ -1,5 +1,6 @@
 export { ConditionPicker } from "./_components/inputs/ConditionPicker";
 export { CurrencyPicker } from "./_components/inputs/CurrencyPicker";
+export { PriceAndCurrencyInput } from "./_components/inputs/PriceAndCurrencyInput";
 export { PriceInput } from "./_components/inputs/PriceInput";
 export { SuggestingInput } from "./_components/inputs/SuggestingInput";
 export { TagInput } from "./_components/inputs/TagInput";
@@ -7,9 +8,9 @@ export { TypePicker } from "./_components/inputs/TypePicker";
 export { SourceCredit } from "./_components/SourceCredit";
 export { usePriceParser } from "./_hooks/usePriceParser";
 export { useTagValidator } from "./_hooks/useTagValidator";
-export { submitItem } from "./_lib/submitItem";
 export { DraftRunner } from "./DraftRunner";
 export { EditItemScreen } from "./EditItemScreen";
 export { ItemDetailScreen } from "./ItemDetailScreen";
 export { NewItemScreen } from "./NewItemScreen";
+export { PurchaseSheet } from "./PurchaseSheet";
 export { RunScreen } from "./RunScreen";

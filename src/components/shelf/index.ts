@@ -5,4 +5,5 @@ export { CurrencySheet } from "./CurrencySheet";
 export { COVER_ASPECT_RATIO, ItemCover } from "./ItemCover";
 export { ItemRow } from "./ItemRow";
 export { ItemPrice, ItemSummary } from "./ItemSummary";
+export { TargetPrice } from "./TargetPrice";
 export { WishlistPill } from "./WishlistPill";

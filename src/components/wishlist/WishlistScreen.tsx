@@ -3,8 +3,9 @@ import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { PurchaseSheet } from "@/components/item";
 import { AdBanner } from "@/components/pro";
-import { ItemRow } from "@/components/shelf";
+import { ItemRow, TargetPrice } from "@/components/shelf";
 import { useArchiveRead } from "@/hooks/useArchive";
 import { useClearFiltersAfterAdding } from "@/hooks/useClearFiltersAfterAdding";
 import type { Archive } from "@/lib/archive";
@@ -19,8 +20,6 @@ import {
   Text,
 } from "@/ui";
 import { EmptyWishlist } from "./_components/EmptyWishlist";
-import { TargetPrice } from "./_components/TargetPrice";
-import { PurchaseSheet } from "./PurchaseSheet";
 
 const NEWEST_FIRST = { by: "added", descending: true } as const;
 

@@ -1,2 +1,1 @@
-export { PurchaseSheet } from "./PurchaseSheet";
 export { WishlistScreen } from "./WishlistScreen";

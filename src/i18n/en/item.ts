@@ -210,10 +210,7 @@ export const item = {
     loss: "Loss",
     noChange: "No change",
     moveTo: { owned: "Move to collection", wishlist: "Move to wishlist" },
-    movedTo: {
-      owned: "Moved to your collection",
-      wishlist: "Moved to your wishlist",
-    },
+    movedToWishlist: "Moved to your wishlist",
     deleteTitle: "Delete this item?",
     deleteMessage:
       "It stays in Recently deleted for {days} days, with its photos.",

@@ -214,10 +214,7 @@ export const item: typeof english = {
     loss: "Kayıp",
     noChange: "Değişim yok",
     moveTo: { owned: "Koleksiyona taşı", wishlist: "İstek listesine taşı" },
-    movedTo: {
-      owned: "Koleksiyonuna taşındı",
-      wishlist: "İstek listene taşındı",
-    },
+    movedToWishlist: "İstek listene taşındı",
     deleteTitle: "Bu parça silinsin mi?",
     deleteMessage:
       "Fotoğraflarıyla birlikte {days} gün Son silinenler’de kalır.",

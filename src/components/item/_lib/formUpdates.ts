@@ -4,7 +4,6 @@ import {
   TYPE_LAYOUTS,
   type ItemType,
 } from "@rafta/core/item";
-import { amountAsTyped } from "@rafta/core/money";
 import type { Language } from "@rafta/core/text";
 import {
   deriveTitle,
@@ -13,7 +12,7 @@ import {
   type TextFieldName,
 } from "./formValues";
 import { parseFormPrice } from "./parseFormValues";
-import { parsePrice, type Locale } from "./parsePrice";
+import { removeCurrencySign, type Locale } from "./parsePrice";
 
 /** Applies `changes`, and recomputes a derived title unless `changes` has a title. */
 export function applyChanges(
@@ -81,15 +80,6 @@ export function selectCurrency(
     next[name] = removeCurrencySign(values[name], values.currency, locale);
   }
   return next;
-}
-
-export function removeCurrencySign(
-  text: string,
-  currency: string,
-  locale: Locale,
-): string {
-  const price = parsePrice(text, currency, locale);
-  return price.ok ? amountAsTyped(price.amount, locale.language) : text;
 }
 
 /** Sets the publisher or brand to `maker`, unless the user or a lookup has provided one. */

@@ -1,4 +1,4 @@
-import { DECIMAL_MARKS, parseAmount } from "@rafta/core/money";
+import { amountAsTyped, DECIMAL_MARKS, parseAmount } from "@rafta/core/money";
 import type { Language } from "@rafta/core/text";
 import type { TFunction } from "i18next";
 
@@ -37,4 +37,13 @@ export function parsePrice(
     };
   }
   return { ok: true, amount: parsed.amount, currency: typedCurrency };
+}
+
+export function removeCurrencySign(
+  text: string,
+  currency: string,
+  locale: Locale,
+): string {
+  const price = parsePrice(text, currency, locale);
+  return price.ok ? amountAsTyped(price.amount, locale.language) : text;
 }

@@ -2,6 +2,7 @@ import { codeKey } from "@rafta/core/codes";
 import {
   addCopy,
   isPriceField,
+  itemFieldsSchema,
   sameCodeItem,
   type ItemFields,
 } from "@rafta/core/item";
@@ -14,6 +15,19 @@ import { getChanges } from "./getChanges";
 export interface Submission extends Pick<ItemDraft, "itemId" | "original"> {
   fields: ItemFields;
   newPhotos: FormValues["newPhotos"];
+}
+
+export function createEditSubmission(
+  item: Item,
+  changes: Partial<ItemFields>,
+): Submission {
+  const original = itemFieldsSchema.parse(item);
+  return {
+    itemId: item.id,
+    original,
+    fields: { ...original, ...changes },
+    newPhotos: [],
+  };
 }
 
 function createPhotoRecords({ newPhotos }: Submission, itemId: string) {

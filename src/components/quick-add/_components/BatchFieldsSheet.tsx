@@ -1,13 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import {
   ConditionPicker,
-  CurrencyPicker,
-  PriceInput,
+  PriceAndCurrencyInput,
   TagInput,
 } from "@/components/item";
 import { useKept } from "@/hooks/useKept";
-import { Button, Row, Sheet } from "@/ui";
+import { Button, Sheet } from "@/ui";
 import { batchInputSlot, traySlot } from "../_lib/tray";
 
 interface Props {
@@ -34,22 +32,13 @@ export function BatchFieldsSheet({ currency, priceError, onClose }: Props) {
         value={input.condition}
         onChange={(condition) => setInput({ ...input, condition })}
       />
-      <Row top gap="md">
-        <PriceInput
-          label={t(`common.fields.${priceField}`)}
-          hint={t("quickAdd.review.priceHint")}
-          currency={currency}
-          error={priceError}
-          value={input.priceText}
-          onChangeText={(priceText) => setInput({ ...input, priceText })}
-          style={styles.price}
-        />
-        <CurrencyPicker
-          value={currency}
-          onChange={(selected) => setInput({ ...input, currency: selected })}
-          style={styles.currency}
-        />
-      </Row>
+      <PriceAndCurrencyInput
+        label={t(`common.fields.${priceField}`)}
+        hint={t("quickAdd.review.priceHint")}
+        error={priceError}
+        value={{ priceText: input.priceText, currency }}
+        onChange={(price) => setInput({ ...input, ...price })}
+      />
       <TagInput
         value={input.tags}
         onChange={(tags) => setInput({ ...input, tags })}
@@ -57,5 +46,3 @@ export function BatchFieldsSheet({ currency, priceError, onClose }: Props) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ price: { flex: 3 }, currency: { flex: 2 } });

@@ -1,35 +1,33 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { CurrencyPicker, PriceInput, usePriceParser } from "@/components/item";
+import {
+  CurrencyPicker,
+  PriceAndCurrencyInput,
+  usePriceParser,
+} from "@/components/item";
 import { useDefaultCurrency } from "@/hooks/useKept";
-import { Row, Text } from "@/ui";
+import { Text } from "@/ui";
 import { setPrice, type BulkPriceField } from "../../_lib/itemUpdates";
 import { ApplyButton } from "./ApplyButton";
 
 export function PriceEditor({ field }: { field: BulkPriceField }) {
   const { t } = useTranslation();
   const parsePrice = usePriceParser();
-  const [currency, setCurrency] = useState(useDefaultCurrency());
-  const [priceText, setPriceText] = useState("");
-  const price = parsePrice(priceText, currency);
+  const defaultCurrency = useDefaultCurrency();
+  const [entry, setEntry] = useState({
+    priceText: "",
+    currency: defaultCurrency,
+  });
+  const price = parsePrice(entry.priceText, entry.currency);
   return (
     <>
-      <Row top>
-        <PriceInput
-          autoFocus
-          label={t(`common.fields.${field}`)}
-          currency={currency}
-          value={priceText}
-          error={price.ok ? undefined : price.error}
-          onChangeText={setPriceText}
-          style={styles.priceField}
-        />
-        <CurrencyPicker
-          value={price.ok ? price.currency : currency}
-          onChange={setCurrency}
-        />
-      </Row>
+      <PriceAndCurrencyInput
+        autoFocus
+        label={t(`common.fields.${field}`)}
+        value={entry}
+        error={price.ok ? undefined : price.error}
+        onChange={setEntry}
+      />
       <ApplyButton
         update={(item) =>
           price.ok ? setPrice(item, field, price.amount, price.currency) : null
@@ -55,5 +53,3 @@ export function CurrencyEditor() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ priceField: { flex: 1 } });

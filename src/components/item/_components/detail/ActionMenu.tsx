@@ -1,4 +1,3 @@
-import { itemFieldsSchema } from "@rafta/core/item";
 import type { Item } from "@rafta/core/records";
 import { router } from "expo-router";
 import { useState } from "react";
@@ -6,29 +5,28 @@ import { useTranslation } from "react-i18next";
 import { ReminderSheet } from "@/components/reminders";
 import { useArchive } from "@/hooks/useArchive";
 import { Menu, MenuTile } from "@/ui";
+import { createEditSubmission } from "../../_lib/saveItem";
 import { submitItem } from "../../_lib/submitItem";
+import { PurchaseSheet } from "../../PurchaseSheet";
 
 export function ActionMenu({ item }: { item: Item }) {
   const { t } = useTranslation();
   const archive = useArchive();
-  const [isReminderOpen, setIsReminderOpen] = useState(false);
-  const targetStatus = item.status === "owned" ? "wishlist" : "owned";
+  const [openSheet, setOpenSheet] = useState<"reminder" | "purchase">();
+  const closeSheet = () => setOpenSheet(undefined);
 
-  async function moveItem() {
-    const original = itemFieldsSchema.parse(item);
+  /** Adding `item` as another copy merges it into the item with `savedId`. */
+  function showSavedItem(savedId: string) {
+    if (savedId !== item.id) router.replace(`/item/${savedId}`);
+  }
+
+  async function moveToWishlist() {
     const savedId = await submitItem(
       archive,
-      {
-        itemId: item.id,
-        original,
-        fields: { ...original, status: targetStatus },
-        newPhotos: [],
-      },
-      t(`item.detail.movedTo.${targetStatus}`),
+      createEditSubmission(item, { status: "wishlist" }),
+      t("item.detail.movedToWishlist"),
     );
-    // Adding it as another copy merges this item into an existing one.
-    if (savedId !== null && savedId !== item.id)
-      router.replace(`/item/${savedId}`);
+    if (savedId !== null) showSavedItem(savedId);
   }
 
   return (
@@ -37,20 +35,30 @@ export function ActionMenu({ item }: { item: Item }) {
         <MenuTile
           icon="alarm-outline"
           label={t("item.detail.addReminder")}
-          onPress={() => setIsReminderOpen(true)}
+          onPress={() => setOpenSheet("reminder")}
         />
-        <MenuTile
-          icon={
-            targetStatus === "wishlist" ? "heart-outline" : "library-outline"
-          }
-          label={t(`item.detail.moveTo.${targetStatus}`)}
-          onPress={() => void moveItem()}
-        />
+        {item.status === "owned" ? (
+          <MenuTile
+            icon="heart-outline"
+            label={t("item.detail.moveTo.wishlist")}
+            onPress={() => void moveToWishlist()}
+          />
+        ) : (
+          <MenuTile
+            icon="library-outline"
+            label={t("item.detail.moveTo.owned")}
+            onPress={() => setOpenSheet("purchase")}
+          />
+        )}
       </Menu>
-      {isReminderOpen && (
-        <ReminderSheet
-          itemId={item.id}
-          onClose={() => setIsReminderOpen(false)}
+      {openSheet === "reminder" && (
+        <ReminderSheet itemId={item.id} onClose={closeSheet} />
+      )}
+      {openSheet === "purchase" && (
+        <PurchaseSheet
+          item={item}
+          onSaved={showSavedItem}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { StyleProp, ViewStyle } from "react-native";
 import { CurrencySheet } from "@/components/shelf";
 import { radius, size, space, themedStyles } from "@/theme";
 import { Column, Icon, Row, Text, Touchable } from "@/ui";
@@ -8,16 +7,15 @@ import { Column, Icon, Row, Text, Touchable } from "@/ui";
 interface Props {
   value: string;
   onChange(currency: string): void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function CurrencyPicker({ value, onChange, style }: Props) {
+export function CurrencyPicker({ value, onChange }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const label = t("common.fields.currency");
   return (
-    <Column gap="xs" style={style}>
+    <Column gap="xs">
       <Text aria-hidden variant="label">
         {label}
       </Text>

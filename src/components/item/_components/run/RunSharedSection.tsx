@@ -3,14 +3,10 @@ import { Chip, Chips, Section } from "@/ui";
 import { useLocale } from "../../_hooks/useLocale";
 import type { RunForm } from "../../_hooks/useRunForm";
 import { MAIN_PRICE_FIELDS } from "../../_lib/formLayout";
-import { removeCurrencySign } from "../../_lib/formUpdates";
-import { parsePrice } from "../../_lib/parsePrice";
 import { PRICE_MODES } from "../../_lib/run";
 import { multiplyAmount } from "../../_lib/valuation";
-import { FieldRow } from "../FieldRow";
 import { ConditionPicker } from "../inputs/ConditionPicker";
-import { CurrencyPicker } from "../inputs/CurrencyPicker";
-import { PriceInput } from "../inputs/PriceInput";
+import { PriceAndCurrencyInput } from "../inputs/PriceAndCurrencyInput";
 import { TagInput } from "../inputs/TagInput";
 
 /** The condition, price and tags that every item of the run gets. */
@@ -39,14 +35,6 @@ export function RunSharedSection({ form }: { form: RunForm }) {
         });
   }
 
-  function enterPrice(price: string) {
-    const parsed = parsePrice(price, values.currency, locale);
-    updateValues({
-      price,
-      currency: parsed.ok ? parsed.currency : values.currency,
-    });
-  }
-
   return (
     <Section title={t("item.run.shared")}>
       <ConditionPicker
@@ -54,28 +42,18 @@ export function RunSharedSection({ form }: { form: RunForm }) {
         value={values.condition}
         onChange={(condition) => updateValues({ condition })}
       />
-      <FieldRow>
-        <PriceInput
-          {...getInputProps("price")}
-          label={t(`common.fields.${priceField}`)}
-          hint={getPriceHint()}
-          value={values.price}
-          currency={values.currency}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onChangeText={enterPrice}
-          onSubmitEditing={() => focusInput("tags")}
-        />
-        <CurrencyPicker
-          value={values.currency}
-          onChange={(currency) =>
-            updateValues({
-              currency,
-              price: removeCurrencySign(values.price, values.currency, locale),
-            })
-          }
-        />
-      </FieldRow>
+      <PriceAndCurrencyInput
+        {...getInputProps("price")}
+        label={t(`common.fields.${priceField}`)}
+        hint={getPriceHint()}
+        value={{ priceText: values.price, currency: values.currency }}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onChange={({ priceText, currency }) =>
+          updateValues({ price: priceText, currency })
+        }
+        onSubmitEditing={() => focusInput("tags")}
+      />
       <Chips role="radiogroup" label={t("item.run.priceMode")}>
         {PRICE_MODES.map((priceMode) => (
           <Chip
