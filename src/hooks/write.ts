@@ -13,16 +13,13 @@ export function showSaveFailure(error: unknown) {
   });
 }
 
-function showSaveSuccess(message: string, undo: Undo | void) {
-  showSnack({
-    message,
-    action: undo
-      ? {
-          label: i18n.t("common.undo"),
-          onPress: () => void runWrite(undo, i18n.t("common.undone")),
-        }
-      : undefined,
-  });
+function createUndoAction(undo: Undo, onUndone?: () => void) {
+  return {
+    label: i18n.t("common.undo"),
+    async onPress() {
+      if (await runWrite(undo, i18n.t("common.undone"))) onUndone?.();
+    },
+  };
 }
 
 /**
@@ -33,6 +30,7 @@ function showSaveSuccess(message: string, undo: Undo | void) {
 export async function runWrite(
   operation: (onProgress: Progress) => Promise<Undo | void>,
   successMessage?: string | (() => string),
+  onUndone?: () => void,
 ): Promise<boolean> {
   const startTime = Date.now();
   let isProgressVisible = false;
@@ -47,7 +45,8 @@ export async function runWrite(
     const undo = await operation(showProgress);
     const message =
       typeof successMessage === "function" ? successMessage() : successMessage;
-    if (message) showSaveSuccess(message, undo);
+    const action = undo ? createUndoAction(undo, onUndone) : undefined;
+    if (message) showSnack({ message, action });
     else if (isProgressVisible) showSnack(null);
     return true;
   } catch (error) {

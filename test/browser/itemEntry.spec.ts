@@ -92,6 +92,28 @@ test("the next item in a series takes 1 tap", async ({ page }) => {
   await expect(getItemCards(page)).toHaveCount(2);
 });
 
+test.describe("Undo after Save and add next", () => {
+  test.beforeEach(async ({ page }) => {
+    await page.goto("/item/new?type=comic");
+    await fillFields(page, { Series: "Saga", Issue: "1", Notes: "Signed" });
+    await getButton(page, "Save and add next").click();
+    await expectFieldValues(page, { Issue: "2" });
+  });
+
+  test("puts the item back in the form", async ({ page }) => {
+    await getButton(page, "Undo").click();
+    await expectFieldValues(page, { Issue: "1", Notes: "Signed" });
+    await saveForm(page);
+  });
+
+  test("keeps a next item that has been edited", async ({ page }) => {
+    await fillFields(page, { Notes: "Torn" });
+    await getButton(page, "Undo").click();
+    await expect(getText(page, "Undone")).toBeVisible();
+    await expectFieldValues(page, { Issue: "2", Notes: "Torn" });
+  });
+});
+
 test("a suggested series fills in its publisher and the title", async ({
   page,
 }) => {

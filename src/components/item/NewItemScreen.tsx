@@ -79,6 +79,11 @@ export function NewItemScreen() {
     });
   }
 
+  /** Does nothing if the user has started on the next item, which would be lost. */
+  function reopenUndoneItem(draft: ItemDraft) {
+    if (!draftHandle.hasStoredDraft()) setSetup({ draft });
+  }
+
   return (
     <ItemForm
       key={setup.draft.itemId}
@@ -86,6 +91,7 @@ export function NewItemScreen() {
       draftHandle={draftHandle}
       sourceId={duplicate}
       onAddNext={startNextItem}
+      onUndoAddNext={reopenUndoneItem}
     />
   );
 }

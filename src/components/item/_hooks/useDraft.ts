@@ -12,6 +12,7 @@ export interface DraftHandle<Draft> {
   /** Removes the stored draft and lets the screen close without a confirmation. */
   close(): Promise<void>;
   isClosed(): boolean;
+  hasStoredDraft(): boolean;
 }
 
 /** Gives access to the persisted draft of the form that `href` opens. */
@@ -34,6 +35,7 @@ export function useDraft<Draft>(
     return {
       restored,
       isClosed: () => isClosedRef.current,
+      hasStoredDraft: () => href in kept.get(slot),
       async store(draft) {
         if (!isClosedRef.current) await writeDraft(draft);
       },

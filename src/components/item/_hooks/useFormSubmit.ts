@@ -20,6 +20,8 @@ interface SubmitOptions {
     fields: ItemFields;
     values: FormValues;
   }): Promise<void> | void;
+  /** Receives the submitted form after Undo has reverted the save. */
+  onUndone?(draft: ItemDraft): void;
 }
 
 export function useFormSubmit(
@@ -33,7 +35,7 @@ export function useFormSubmit(
 
   async function saveFields(
     fields: ItemFields,
-    { getMessage, onSaved }: SubmitOptions,
+    { getMessage, onSaved, onUndone }: SubmitOptions,
   ) {
     const values = form.getValues();
     const submission = {
@@ -42,7 +44,12 @@ export function useFormSubmit(
       fields,
       newPhotos: values.newPhotos,
     };
-    const itemId = await submitItem(archive, submission, getMessage(fields));
+    const itemId = await submitItem(
+      archive,
+      submission,
+      getMessage(fields),
+      () => onUndone?.({ ...draft, values }),
+    );
     if (itemId === null) return;
     if (!draft.original) setLastItemType(fields.type);
     await onSaved({ itemId, fields, values });

@@ -17,6 +17,7 @@ export async function submitItem(
   archive: Archive,
   submission: Submission,
   successMessage: string,
+  onUndone?: () => void,
 ): Promise<string | null> {
   const existing = findSameCodeItem(archive, submission);
   const answer = existing && (await askSameCode(existing, submission.fields));
@@ -26,12 +27,14 @@ export async function submitItem(
     const isSaved = await runWrite(
       () => saveAsCopy(archive, submission, existing),
       i18n.t("item.form.copyAdded", { count }),
+      onUndone,
     );
     return isSaved ? existing.id : null;
   }
   const isSaved = await runWrite(
     () => saveItem(archive, submission),
     successMessage,
+    onUndone,
   );
   return isSaved ? submission.itemId : null;
 }

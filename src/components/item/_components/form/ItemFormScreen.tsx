@@ -31,6 +31,8 @@ export interface ItemFormScreenProps {
   sourceId?: string;
   /** Enables "Save and add next", and is called once that has saved `fields`. */
   onAddNext?(fields: ItemFields, values: FormValues): void;
+  /** Called with the submitted form once Undo has reverted "Save and add next". */
+  onUndoAddNext?(draft: ItemDraft): void;
 }
 
 export function ItemFormScreen({
@@ -39,6 +41,7 @@ export function ItemFormScreen({
   lookupCode,
   sourceId,
   onAddNext,
+  onUndoAddNext,
 }: ItemFormScreenProps) {
   const { t } = useTranslation();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -66,6 +69,7 @@ export function ItemFormScreen({
     submitForm({
       getMessage: ({ title }) => t("item.form.addedByTitle", { title }),
       onSaved: ({ fields, values }) => onAddNext?.(fields, values),
+      onUndone: onUndoAddNext,
     });
   }
 
