@@ -235,3 +235,16 @@ test("going back after a save dismisses its Undo", async ({ page }) => {
   await getButton(page, "Manual").waitFor();
   expect(await getButton(page, "Undo").count()).toBe(0);
 });
+
+test("selecting the filter's currency removes a typed sign", async ({
+  page,
+}) => {
+  await openAppWithItems(page, [
+    { title: "Zagor", purchasePrice: "8.00", currency: "GBP" },
+  ]);
+  await getButton(page, "Filter").click();
+  await getField(page, "Lowest price").fill("€5");
+  await getButton(page, "Currency").click();
+  await getRadio(page, "GBP · Pound sterling").click();
+  await expect(getButton(page, "Show 1 item")).toBeEnabled();
+});

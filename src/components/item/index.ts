@@ -8,6 +8,7 @@ export { TypePicker } from "./_components/inputs/TypePicker";
 export { SourceCredit } from "./_components/SourceCredit";
 export { usePriceParser } from "./_hooks/usePriceParser";
 export { useTagValidator } from "./_hooks/useTagValidator";
+export { removeCurrencySign } from "./_lib/parsePrice";
 export { DraftRunner } from "./DraftRunner";
 export { EditItemScreen } from "./EditItemScreen";
 export { ItemDetailScreen } from "./ItemDetailScreen";

@@ -1,7 +1,7 @@
 import { amountAsTyped, toCents } from "@rafta/core/money";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { usePriceParser } from "@/components/item";
+import { removeCurrencySign, usePriceParser } from "@/components/item";
 import { useDefaultCurrency } from "@/hooks/useKept";
 import { useLanguage } from "@/i18n";
 import type { Filters } from "../_lib/filters";
@@ -46,5 +46,15 @@ export function usePriceRangeInput(initialRange: Filters["price"]) {
     setInput({ ...input, ...changes });
   }
 
-  return { ...input, ...parsedRange, updateInput };
+  /** Also removes typed signs, which would override `currency`. */
+  function selectCurrency(currency: string) {
+    const locale = { language, t };
+    setInput({
+      currency,
+      minText: removeCurrencySign(input.minText, input.currency, locale),
+      maxText: removeCurrencySign(input.maxText, input.currency, locale),
+    });
+  }
+
+  return { ...input, ...parsedRange, updateInput, selectCurrency };
 }

@@ -11,6 +11,7 @@ export function PriceRangeFields({
   minError,
   maxError,
   updateInput,
+  selectCurrency,
 }: ReturnType<typeof usePriceRangeInput>) {
   const { t } = useTranslation();
   return (
@@ -31,10 +32,7 @@ export function PriceRangeFields({
         onChangeText={(text) => updateInput({ maxText: text })}
         style={styles.priceField}
       />
-      <CurrencyPicker
-        value={currency}
-        onChange={(code) => updateInput({ currency: code })}
-      />
+      <CurrencyPicker value={currency} onChange={selectCurrency} />
     </Row>
   );
 }
