@@ -39,7 +39,7 @@ export function NewsScreen() {
     return (
       <Screen title={t("news.title")}>
         <EmptyState
-          icon={isError ? "cloud-offline" : "newspaper"}
+          icon={isError ? "cloud-offline-outline" : "newspaper-outline"}
           title={t(`news.${state}.title`)}
           message={t(`news.${state}.message`)}
         >

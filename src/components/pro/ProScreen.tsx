@@ -29,7 +29,7 @@ export function ProScreen() {
     return (
       <Screen title={t("pro.title")}>
         <EmptyState
-          icon="diamond"
+          icon="diamond-outline"
           title={t("pro.unavailable.title")}
           message={t("pro.unavailable.message")}
         />

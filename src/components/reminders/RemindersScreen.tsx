@@ -59,7 +59,7 @@ export function RemindersScreen() {
         </>
       ) : (
         <EmptyState
-          icon="alarm"
+          icon="alarm-outline"
           title={t("reminders.empty.title")}
           message={t("reminders.empty.message")}
         >

@@ -15,7 +15,7 @@ export function ItemPrice({ item }: { item: ItemFields }) {
   const price = priceOf(item);
   if (price === null && item.quantity === 1) return null;
   return (
-    <Text tabular variant="label" color="accent">
+    <Text tabular variant="label" color="accent" style={styles.price}>
       {price !== null && formatMoney(price, item.currency, language)}
       {item.quantity > 1 && (
         <Text variant="caption" color="muted">{` ×${item.quantity}`}</Text>
@@ -60,4 +60,5 @@ export function ItemSummary({
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1 },
   facts: { rowGap: 2 },
+  price: { maxWidth: "100%" },
 });

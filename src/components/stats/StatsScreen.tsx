@@ -39,7 +39,7 @@ export function StatsScreen() {
       <TotalsCard totals={summary} />
       {summary.count === 0 ? (
         <EmptyState
-          icon="stats-chart"
+          icon="stats-chart-outline"
           title={t("stats.empty.title")}
           message={t("stats.empty.message")}
         >

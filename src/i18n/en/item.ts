@@ -175,9 +175,9 @@ export const item = {
     preview: { owned: "To your collection", wishlist: "To your wishlist" },
     shared: "For all of them",
     existing: {
-      owned: "You already own {numbers}. Tap a number to add it again.",
+      owned: "You already own #{numbers}. Tap a number to add it again.",
       wishlist:
-        "You already own or wish for {numbers}. Tap a number to add it again.",
+        "You already own or wish for #{numbers}. Tap a number to add it again.",
     },
     showAll: "Show all {count}",
     priceMode: "The price is",

@@ -83,7 +83,7 @@ export const quickAdd = {
       unreachable:
         "You are offline, so an item entered without its code may be missed.",
     },
-    ownedNumbers: "Owned in this series: {numbers}",
+    ownedNumbers: "Owned in this series: #{numbers}",
     copies: "{count, plural, one {# copy} other {# copies}}",
     copyAdded: "Another copy of {title} added",
     addToCollection: "Add to collection",

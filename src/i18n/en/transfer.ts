@@ -4,7 +4,7 @@ export const transfer = {
     introTitle: "Bring the list you already have",
     introMessage:
       "Choose a CSV from a spreadsheet or another app, or a Rafta export. You see a preview before anything is added.",
-    limits: "CSV or JSON, up to {rows, number} rows and {megabytes} MB",
+    limits: "CSV or JSON, up to {rows, number} rows and {megabytes}\u00A0MB",
     chooseFile: "Choose file",
     changeFile: "Change file",
     rows: "{count, plural, one {# row} other {# rows}}",

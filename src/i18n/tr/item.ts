@@ -180,9 +180,9 @@ export const item: typeof english = {
     },
     shared: "Hepsi için",
     existing: {
-      owned: "{numbers} zaten sende var. Yeniden eklemek için numaraya dokun.",
+      owned: "#{numbers} zaten sende var. Yeniden eklemek için numaraya dokun.",
       wishlist:
-        "{numbers} zaten sende ya da istek listende. Yeniden eklemek için numaraya dokun.",
+        "#{numbers} zaten sende ya da istek listende. Yeniden eklemek için numaraya dokun.",
     },
     showAll: "Tümünü göster ({count})",
     priceMode: "Fiyat türü",

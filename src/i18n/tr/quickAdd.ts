@@ -83,7 +83,7 @@ export const quickAdd: typeof english = {
         "Elle girdiysen kodu o parçaya bağla, bir dahaki sefere bulunsun.",
       unreachable: "Çevrimdışısın; kodsuz girdiğin bir parça gözden kaçabilir.",
     },
-    ownedNumbers: "Bu seriden sende olanlar: {numbers}",
+    ownedNumbers: "Bu seriden sende olanlar: #{numbers}",
     copies: "{count, number} adet",
     copyAdded: "Bir adet daha eklendi: {title}",
     addToCollection: "Koleksiyona ekle",

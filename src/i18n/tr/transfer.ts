@@ -6,7 +6,8 @@ export const transfer: typeof english = {
     introTitle: "Elindeki listeyi getir",
     introMessage:
       "Excel’den ya da başka bir uygulamadan aldığın CSV’yi veya bir Rafta dosyasını seç. Eklemeden önce önizlemeyi görürsün.",
-    limits: "CSV ya da JSON, en fazla {rows, number} satır ve {megabytes} MB",
+    limits:
+      "CSV ya da JSON, en fazla {rows, number} satır ve {megabytes}\u00A0MB",
     chooseFile: "Dosya seç",
     changeFile: "Dosyayı değiştir",
     rows: "{count, number} satır",

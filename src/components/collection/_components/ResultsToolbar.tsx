@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   toolbar: {
     paddingLeft: space.lg,
     paddingRight: space.xs,
-    paddingTop: space.xs,
+    paddingVertical: 2,
   },
 });

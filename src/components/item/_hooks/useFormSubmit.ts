@@ -6,6 +6,7 @@ import { useArchive } from "@/hooks/useArchive";
 import { KEEP_LOCK, useExclusiveTask } from "@/hooks/useExclusiveTask";
 import { useKept } from "@/hooks/useKept";
 import { lastItemTypeSlot } from "@/lib/lastItemType";
+import { showSnack } from "@/ui";
 import type { ItemDraft } from "../_lib/drafts";
 import { listVisibleInputs } from "../_lib/formLayout";
 import type { FormValues } from "../_lib/formValues";
@@ -60,6 +61,8 @@ export function useFormSubmit(
     const name = listVisibleInputs(form.getValues()).find(
       (input) => input in errors,
     );
+    // A snackbar could cover the input and its error.
+    showSnack(null);
     if (name) form.setFocus(name);
     // An input that already has the focus may have been scrolled out of view.
     scrollRef.current?.assureFocusedInputVisible();

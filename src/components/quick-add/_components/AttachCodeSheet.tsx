@@ -1,11 +1,11 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ItemRow } from "@/components/shelf";
+import { ItemRow, WishlistPill } from "@/components/shelf";
 import { useArchiveRead } from "@/hooks/useArchive";
 import type { Archive } from "@/lib/archive";
 import { space, themedStyles } from "@/theme";
-import { EmptyState, PagedList, SearchField, Sheet } from "@/ui";
+import { EmptyState, PagedList, Row, SearchField, Sheet } from "@/ui";
 import { useAttachCode } from "../_hooks/useAttachCode";
 import { concatListings } from "../_lib/concatListings";
 
@@ -46,7 +46,13 @@ export function AttachCodeSheet({ code, onClose }: Props) {
               onPress={async () => {
                 if (await attachCode(item)) onClose();
               }}
-            />
+            >
+              {item.status === "wishlist" ? (
+                <Row>
+                  <WishlistPill />
+                </Row>
+              ) : null}
+            </ItemRow>
           )}
           ListEmptyComponent={
             <EmptyState

@@ -50,5 +50,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
-  existingItem: { rowGap: 0, paddingTop: space.xs },
+  existingItem: { rowGap: 0, paddingVertical: space.xs },
 }));

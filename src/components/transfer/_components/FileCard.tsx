@@ -11,10 +11,10 @@ export function FileCard({ fileName, rowCount, onChangeFile }: Props) {
   const { t } = useTranslation();
   return (
     <Card>
-      <Row gap="md">
+      <Row>
         <IconDisc icon="document-text-outline" />
         <Column grow gap="none">
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
             {fileName}
           </Text>
           <Text variant="small" color="muted">

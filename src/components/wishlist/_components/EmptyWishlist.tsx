@@ -6,7 +6,7 @@ export function EmptyWishlist({ onAdd }: { onAdd(): void }) {
   const { t } = useTranslation();
   return (
     <ScrollingEmptyState
-      icon="heart"
+      icon="heart-outline"
       title={t("wishlist.empty.title")}
       message={t("wishlist.empty.message")}
     >

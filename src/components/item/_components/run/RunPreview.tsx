@@ -37,7 +37,9 @@ export function RunPreview({ form }: { form: RunForm }) {
       )}
       {wishlistNumbers.length > 0 && (
         <Text variant="small" color="muted">
-          {t("item.alsoOnWishlist", { items: describeRuns(wishlistNumbers) })}
+          {t("item.alsoOnWishlist", {
+            items: `#${describeRuns(wishlistNumbers)}`,
+          })}
         </Text>
       )}
       <NumberGrid
