@@ -1,17 +1,12 @@
 import {
+  MAIN_PRICE_FIELDS,
   PRICE_FIELDS,
   TYPE_LAYOUTS,
   type PriceField,
-  type Status,
 } from "@rafta/core/item";
 import type { FormValues, TextFieldName } from "./formValues";
 
 export type InputName = TextFieldName | "tags";
-
-export const MAIN_PRICE_FIELDS = {
-  owned: "purchasePrice",
-  wishlist: "targetPrice",
-} as const satisfies Record<Status, PriceField>;
 
 /** An entered price is never hidden, because a currency change would relabel it unseen. */
 export function listVisiblePriceFields({

@@ -4,6 +4,7 @@ import {
   ITEM_LIMITS,
   ITEM_TYPES,
   itemFieldsSchema,
+  MAIN_PRICE_FIELDS,
   numberOf,
   TYPE_LAYOUTS,
   type ItemFields,
@@ -15,7 +16,6 @@ import { numberKey, parseRun, RUN_LIMIT } from "@rafta/core/numbering";
 import type { TFunction } from "i18next";
 import { z } from "zod";
 import { asVolume } from "@/lib/lookup";
-import { MAIN_PRICE_FIELDS } from "./formLayout";
 import { parsePrice, type Locale } from "./parsePrice";
 import { validateTags } from "./validateTags";
 

@@ -1,3 +1,4 @@
+import { MAIN_PRICE_FIELDS } from "@rafta/core/item";
 import { useTranslation } from "react-i18next";
 import {
   ConditionPicker,
@@ -19,9 +20,8 @@ export function BatchFieldsSheet({ currency, priceError, onClose }: Props) {
   const { t } = useTranslation();
   const [input, setInput] = useKept(batchInputSlot);
   const [rows] = useKept(traySlot);
-  const priceField = rows.some(({ status }) => status === "owned")
-    ? "purchasePrice"
-    : "targetPrice";
+  const hasOwnedRow = rows.some(({ status }) => status === "owned");
+  const priceField = MAIN_PRICE_FIELDS[hasOwnedRow ? "owned" : "wishlist"];
   return (
     <Sheet
       title={t("quickAdd.review.applyToAll")}

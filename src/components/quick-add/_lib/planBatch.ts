@@ -3,6 +3,7 @@ import {
   addCopy,
   canAddCopy,
   leadsWithSeparate,
+  MAIN_PRICE_FIELDS,
   sameCodeItem,
   type Condition,
 } from "@rafta/core/item";
@@ -46,7 +47,7 @@ function createDraft(
   { row, fields }: ResolvedRow,
   { price, ...otherFields }: BatchFields,
 ): DraftItem {
-  const priceField = row.status === "owned" ? "purchasePrice" : "targetPrice";
+  const priceField = MAIN_PRICE_FIELDS[row.status];
   return { ...fields, ...otherFields, [priceField]: price, id: row.id };
 }
 

@@ -1,5 +1,6 @@
 import type { Reminder } from "@rafta/core/records";
 import type { Archive } from "@/lib/archive";
+import { createTaskQueue } from "@/lib/taskQueue";
 import type { Alarm, Alarms } from "@/services/types";
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
@@ -38,7 +39,7 @@ export function createAlarmScheduler(alarms: Alarms) {
    * it, so only alarms that this process scheduled are trusted.
    */
   const scheduledIds = new Set<string>();
-  let queue = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   async function updateAlarms(archive: Archive, fallback: FallbackContent) {
     const [pendingAlarms, hasPermission] = await Promise.all([
@@ -85,9 +86,7 @@ export function createAlarmScheduler(alarms: Alarms) {
       archive: Archive,
       fallback: FallbackContent,
     ): Promise<void> {
-      const runUpdate = () => updateAlarms(archive, fallback);
-      queue = queue.then(runUpdate, runUpdate);
-      return queue;
+      return enqueueTask(() => updateAlarms(archive, fallback));
     },
   };
 }

@@ -1,8 +1,8 @@
+import { MAIN_PRICE_FIELDS } from "@rafta/core/item";
 import { formatMoney } from "@rafta/core/money";
 import { Chip, Chips, Section } from "@/ui";
 import { useLocale } from "../../_hooks/useLocale";
 import type { RunForm } from "../../_hooks/useRunForm";
-import { MAIN_PRICE_FIELDS } from "../../_lib/formLayout";
 import { PRICE_MODES } from "../../_lib/run";
 import { multiplyAmount } from "../../_lib/valuation";
 import { ConditionPicker } from "../inputs/ConditionPicker";
@@ -11,8 +11,7 @@ import { TagInput } from "../inputs/TagInput";
 
 /** The condition, price and tags that every item of the run gets. */
 export function RunSharedSection({ form }: { form: RunForm }) {
-  const locale = useLocale();
-  const { t, language } = locale;
+  const { t, language } = useLocale();
   const { values, plan, updateValues, focusInput, getInputProps } = form;
   const priceField = MAIN_PRICE_FIELDS[values.status];
 
