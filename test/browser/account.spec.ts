@@ -197,6 +197,20 @@ test.describe("account deletion", () => {
     await expect(getText(page, "No items yet")).toBeVisible();
   });
 
+  test("can be repeated after a lost response", async ({ page }) => {
+    const { password } = await signInWithItems(page);
+    await page.goto("/delete-account");
+    await page.route(/\/api\/account/, async (route) => {
+      await route.fetch();
+      await route.abort();
+    });
+    await submitDeletion(page, password);
+    await expect(getText(page, /Could not reach Rafta/)).toBeVisible();
+    await page.unrouteAll();
+    await submitDeletion(page, password);
+    await expect(getHeading(page, "Your account is deleted")).toBeVisible();
+  });
+
   test("erases nothing after a wrong password", async ({ page }) => {
     await signInWithItems(page);
     await page.goto("/delete-account");

@@ -48,9 +48,8 @@ function DeletionContent() {
   const { status, account } = useAccount();
   const form = useDeletionForm(account);
   if (form.result) return <DeletedState result={form.result} />;
-  if (account) return <DeletionForm account={account} form={form} />;
-  // The session ends before the device has been erased.
-  if (status === "loading" || form.isSubmitting) return <Spinner fill />;
+  if (form.account) return <DeletionForm account={form.account} form={form} />;
+  if (status === "loading") return <Spinner fill />;
   return <SignedOutState />;
 }
 

@@ -9,12 +9,18 @@ import { useAccountForm } from "./useAccountForm";
 /** The state of the device's data after the server has deleted the account. */
 export type DeletionResult = "kept" | "erased" | "eraseFailed";
 
-export function useDeletionForm(account: Account | null) {
+export function useDeletionForm(signedInAccount: Account | null) {
   const { t } = useTranslation();
   const { session } = useApi();
   const { prepareDeletion, finishDeletion } = useAccountDeletion();
   const [shouldErase, setShouldErase] = useState(false);
   const [result, setResult] = useState<DeletionResult | null>(null);
+
+  // The session can end before the deletion is finished, such as after a lost response.
+  const [attemptedAccount, setAttemptedAccount] = useState<Account | null>(
+    null,
+  );
+  const account = signedInAccount ?? attemptedAccount;
 
   function confirmDeletion() {
     return ask({
@@ -30,7 +36,10 @@ export function useDeletionForm(account: Account | null) {
 
   async function deleteAccount({ password }: { password: string }) {
     if (!account || !(await confirmDeletion())) return;
-    if (!(await prepareDeletion(shouldErase))) return;
+    const isAlreadyDeleted =
+      attemptedAccount !== null && (await session.isAccountDeleted(account.id));
+    if (!isAlreadyDeleted && !(await prepareDeletion(shouldErase))) return;
+    setAttemptedAccount(account);
     await session.deleteAccount(account.id, password);
     try {
       await finishDeletion(shouldErase);
@@ -51,5 +60,5 @@ export function useDeletionForm(account: Account | null) {
     },
   });
 
-  return { ...form, shouldErase, setShouldErase, result };
+  return { ...form, account, shouldErase, setShouldErase, result };
 }
