@@ -1,11 +1,9 @@
 import type { Item } from "@rafta/core/records";
-import { useTranslation } from "react-i18next";
 import { ConditionPill, WishlistPill } from "@/components/shelf";
 import { Card, Pill, Row, Text } from "@/ui";
 import { Prices } from "./Prices";
 
 export function Overview({ item }: { item: Item }) {
-  const { t } = useTranslation();
   const isOnWishlist = item.status === "wishlist";
   return (
     <Card>
