@@ -9,7 +9,7 @@ import {
   useState,
   type RefObject,
 } from "react";
-import { TICK_MS, watchSightings } from "../_lib/sightings";
+import { TICK_MS, createScanFilter } from "../_lib/scanFilter";
 import { useAddOnCapture } from "./useAddOnCapture";
 
 export interface Scan {
@@ -31,7 +31,7 @@ export function useBarcodeEvents(
   cameraRef: RefObject<CameraView | null>,
   options: ScanOptions,
 ) {
-  const [sightings] = useState(watchSightings);
+  const [scanFilter] = useState(createScanFilter);
   const { captureAddOn, isCapturing, isReadingAddOn } =
     useAddOnCapture(cameraRef);
   const optionsRef = useRef(options);
@@ -42,15 +42,16 @@ export function useBarcodeEvents(
   useEffect(() => {
     const timer = setInterval(() => {
       // A capture can stall the preview, which must not count as the code leaving the frame.
-      if (!optionsRef.current.isPaused && !isCapturing()) sightings.tick();
+      if (!optionsRef.current.isPaused && !isCapturing())
+        scanFilter.advanceTick();
     }, TICK_MS);
     return () => clearInterval(timer);
-  }, [sightings, isCapturing]);
+  }, [scanFilter, isCapturing]);
 
   const handleBarcode = useCallback(
     (barcode: BarcodeScanningResult) => {
       const { type, isPaused, onScan } = optionsRef.current;
-      const code = isPaused ? null : sightings.see(barcode);
+      const code = isPaused ? null : scanFilter.addReading(barcode);
       if (!code) return;
       const fullCode = isComicUpc(code, type)
         ? captureAddOn(code).then((addOn) => code + (addOn ?? ""))
@@ -58,7 +59,7 @@ export function useBarcodeEvents(
       void impactAsync();
       onScan({ code, fullCode });
     },
-    [sightings, captureAddOn],
+    [scanFilter, captureAddOn],
   );
 
   return { handleBarcode, isReadingAddOn };

@@ -15,11 +15,11 @@ interface Reading {
  * enters the frame. Time is counted in ticks, not by the clock, so that a busy
  * or sleeping app does not take a code that never moved for a new one.
  */
-export function watchSightings() {
+export function createScanFilter() {
   const ticksUnseen = new Map<string, number>();
   return {
     /** The code, if this reading is a new scan. */
-    see({ type, data }: Reading): string | null {
+    addReading({ type, data }: Reading): string | null {
       // Only the camera knows a UPC-E from an EAN-8 with the same digits.
       const expanded = type === "upc_e" ? upcEAsGtin(data) : null;
       const isMisread = expanded && expanded !== readCode(data).gtin13;
@@ -29,7 +29,7 @@ export function watchSightings() {
       ticksUnseen.set(gtin13, 0);
       return isNew ? code : null;
     },
-    tick() {
+    advanceTick() {
       for (const [gtin13, ticks] of ticksUnseen) {
         if (ticks + 1 < TICKS_TO_LEAVE) ticksUnseen.set(gtin13, ticks + 1);
         else ticksUnseen.delete(gtin13);
