@@ -66,6 +66,8 @@ export async function loadVersions(
   ids: readonly string[],
 ): Promise<Map<string, Stored>> {
   if (ids.length === 0) return new Map();
+  // With outdated statistics, PostgreSQL spends ten times this query's run time compiling it.
+  await tx.execute(sql`set local jit = off`);
   // "offset 0" keeps the account condition out of the subquery, which forces one
   // primary key lookup per id. The planner underestimates a new account's row
   // count, and would otherwise scan all of its rows.
