@@ -83,7 +83,7 @@ export function createItemReads(table: ItemTable, orders: ItemOrders) {
     return rows.sort((a, b) => getDeletedAt(b) - getDeletedAt(a) || a - b);
   }
 
-  const seriesReads = createSeriesReads(
+  const { warmUpSeries, ...seriesReads } = createSeriesReads(
     table,
     labelIndexes,
     findMatchingRows,
@@ -93,8 +93,7 @@ export function createItemReads(table: ItemTable, orders: ItemOrders) {
   const warmUpIndexes = createLazy(async () => {
     await orders.warmUpIndexes();
     await labelIndexes.warmUpIndexes();
-    // Any lookup builds the series maps.
-    seriesReads.findSeriesByName("comic", "");
+    await warmUpSeries();
     await prefixIndex.buildInSlices();
   });
   if (table.columns.id.length >= WARM_UP_MIN_ROWS) {

@@ -1,6 +1,7 @@
 import { seriesKey, type Series } from "@rafta/core/item";
 import { memoizeByKey } from "@rafta/core/memoize";
 import { compareKeys, sortKey, type Language } from "@rafta/core/text";
+import { flatMapInSlices } from "@/lib/timeSlicing";
 import { CATEGORIES } from "../storage/categories";
 import type { ItemTable } from "../storage/itemColumns";
 import { getRecords } from "../storage/tables";
@@ -31,7 +32,7 @@ export function createSeriesReads(
 ): Pick<
   Archive,
   "findSeriesGroups" | "findItemsInSeries" | "findSeriesByName"
-> {
+> & { warmUpSeries(): Promise<void> } {
   const getKeyCache = memoizeByKey((language: Language) =>
     memoizeByKey((text: string) => sortKey(text, language)),
   );
@@ -106,6 +107,15 @@ export function createSeriesReads(
   }
 
   return {
+    async warmUpSeries() {
+      const getKey = getKeyCache(getLanguage());
+      await flatMapInSlices([...getSeriesByKey().values()], ({ series }) =>
+        series ? getKey(series.name) : [],
+      );
+      listSortedSeries(getLanguage());
+      getSeriesByName();
+    },
+
     findSeriesGroups(query) {
       const titleRanks = new Uint32Array(table.columns.id.length);
       const matches = findRows({ ...query, sort: undefined });
