@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Button, Notice, Row } from "@/ui";
+import { Button, Notice } from "@/ui";
 import { useActiveSync } from "./_lib/activeSync";
 import { getErrorMessageKey } from "./_lib/errorMessages";
 
@@ -19,15 +19,13 @@ export function PhotoRetry({ photoIds }: { photoIds: readonly string[] }) {
         reason: t(getErrorMessageKey(lastErrorCode)),
       })}
     >
-      <Row>
-        <Button
-          compact
-          kind="secondary"
-          icon="refresh"
-          label={t("sync.retryUpload")}
-          onPress={() => void engine.retryUploads(photoIds)}
-        />
-      </Row>
+      <Button
+        compact
+        kind="secondary"
+        icon="refresh"
+        label={t("sync.retryUpload")}
+        onPress={() => void engine.retryUploads(photoIds)}
+      />
     </Notice>
   );
 }

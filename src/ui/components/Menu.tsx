@@ -53,7 +53,7 @@ export function MenuTile({ icon, label, detail, danger, onPress }: TileProps) {
       <Column grow gap="none">
         <Text color={danger ? "danger" : "text"}>{label}</Text>
         {detail ? (
-          <Text variant="small" color="muted" numberOfLines={2}>
+          <Text variant="small" color="muted" numberOfLines={3}>
             {detail}
           </Text>
         ) : null}

@@ -43,7 +43,6 @@ export function ReviewHeader({ price, currency, onEditBatchFields }: Props) {
             kind="secondary"
             label={t("common.retry")}
             onPress={() => retryTrayLookups(kept).catch(showSaveFailure)}
-            style={styles.retry}
           />
         </Notice>
       )}
@@ -64,5 +63,4 @@ export function ReviewHeader({ price, currency, onEditBatchFields }: Props) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: space.xs, paddingBottom: space.sm },
-  retry: { alignSelf: "flex-start" },
 });
