@@ -19,6 +19,10 @@ describe("a CSV file", () => {
       "semicolons and a Turkish date",
       `code;title;releaseDate\r\n${ISBN};Şeytan, 1;25.03.2021\r\n`,
     ],
+    [
+      "CR line endings",
+      `code,title,releaseDate\r${ISBN},"Şeytan, 1",2021-03-25\r`,
+    ],
     ["tabs", `code\ttitle\treleaseDate\n${ISBN}\tŞeytan, 1\t2021-03-25\n`],
     [
       "mixed line endings and empty rows",

@@ -8,9 +8,19 @@ const REQUIRED_COLUMNS = ["code", "title"];
 /** In characters. After an unclosed quote, the parser would buffer the rest of the file. */
 const MAX_ROW_LENGTH = 1_000_000;
 
+/** Converts CRLF and CR to LF. A CRLF may be split between two chunks. */
+async function* normalizeLineEndings(chunks: AsyncIterable<string>) {
+  let followsCarriageReturn = false;
+  for await (const chunk of chunks) {
+    const text = followsCarriageReturn ? chunk.replace(/^\n/, "") : chunk;
+    followsCarriageReturn = chunk.endsWith("\r");
+    yield text.replace(/\r\n?/g, "\n");
+  }
+}
+
 /** Yields the cells of each chunk's rows, and reads no further until they are consumed. */
 function splitCells(chunks: AsyncIterable<string>): AsyncIterable<string[][]> {
-  const input = Readable.from(chunks);
+  const input = Readable.from(normalizeLineEndings(chunks));
   const output = new Readable({
     objectMode: true,
     highWaterMark: 1,
@@ -23,7 +33,6 @@ function splitCells(chunks: AsyncIterable<string>): AsyncIterable<string[][]> {
   input.on("data", (chunk: string) => (characterCount += chunk.length));
 
   Papa.parse(input, {
-    // The carriage return of a CRLF is trimmed with the last cell.
     newline: "\n",
     delimiter: (text) => /[,;\t]/.exec(text)?.[0] ?? ",",
     chunk({ data: rows, errors, meta }: ParseResult<string[]>) {
