@@ -10,7 +10,7 @@ interface Validators {
   lastModified: string | null;
 }
 
-/** Redirects are followed within the listed host only: any other was never listed. */
+/** Follows redirects within the listed host only, because the operator approved no other. */
 async function request(address: string, init: RequestInit): Promise<Response> {
   let url = new URL(address);
   for (let hop = 0; hop <= REDIRECT_LIMIT; hop++) {

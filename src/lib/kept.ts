@@ -1,6 +1,7 @@
 import type { ZodType } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { KeyValueStore } from "@/services/types";
+import { parseJson } from "./parseJson";
 import { createTaskQueue } from "./taskQueue";
 
 /** A small value that outlives the app: a setting, a draft, the scan tray. */
@@ -32,14 +33,6 @@ export interface Kept {
 const PREFIX = "kept/";
 const BACKUP_PREFIX = `${PREFIX}unreadable/`;
 
-function parseJson<T>(schema: ZodType<T>, json: string): { value: T } | null {
-  try {
-    return { value: schema.parse(JSON.parse(json)) };
-  } catch {
-    return null;
-  }
-}
-
 async function listSlotKeys(storage: KeyValueStore): Promise<string[]> {
   return (await storage.keys())
     .filter((key) => key.startsWith(PREFIX))
@@ -58,9 +51,9 @@ export async function openKept(storage: KeyValueStore): Promise<Kept> {
   function getValue<T>({ key, schema, initial }: Slot<T>): T {
     if (!valueByKey.has(key)) {
       const json = jsonByKey.get(key);
-      const parsed = json ? parseJson(schema, json) : null;
-      if (json && !parsed) invalidJsonByKey.set(key, json);
-      valueByKey.set(key, parsed ? parsed.value : initial);
+      const result = json ? schema.safeParse(parseJson(json)) : null;
+      if (json && result?.error) invalidJsonByKey.set(key, json);
+      valueByKey.set(key, result?.success ? result.data : initial);
     }
     return valueByKey.get(key) as T;
   }
