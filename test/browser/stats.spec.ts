@@ -40,6 +40,21 @@ test("acceptance 5: the total multiplies by quantity and excludes the wishlist",
   await expect(page.getByTestId("total-items")).toHaveText("2");
 });
 
+test("an 11-digit total fits on one line at 320 wide", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openAppWithItems(
+    page,
+    [{ title: "A", currentValue: "999999999.99", quantity: 12 }],
+    "/stats",
+  );
+  const total = page.getByTestId("total-value");
+  await expect(total).toHaveText("$11,999,999,999.88");
+  await expect(total).toHaveCSS("height", "38px");
+  expect(
+    await total.evaluate((node) => node.scrollWidth - node.clientWidth),
+  ).toBe(0);
+});
+
 test("the footnotes and breakdowns account for every owned item", async ({
   page,
 }) => {

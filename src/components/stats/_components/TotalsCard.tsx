@@ -6,6 +6,7 @@ import type { Totals } from "@/lib/archive";
 import { space, themedStyles } from "@/theme";
 import { Card, Column, Icon, Row, Text } from "@/ui";
 import { getTotalValue } from "../_lib/snapshots";
+import { TotalValue } from "./TotalValue";
 
 /** The non-zero counts that qualify the total value in `currency`. */
 function listFootnotes(totals: Totals, currency: string) {
@@ -43,16 +44,13 @@ export function TotalsCard({ totals }: { totals: Totals }) {
           <Text variant="small" color="muted">
             {t("stats.totalValue")}
           </Text>
-          <Text
-            tabular
-            testID="total-value"
-            variant="display"
-            color="accent"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {formatMoney(getTotalValue(totals, currency), currency, language)}
-          </Text>
+          <TotalValue
+            text={formatMoney(
+              getTotalValue(totals, currency),
+              currency,
+              language,
+            )}
+          />
         </Column>
         <Column gap="none" style={styles.figure}>
           <Text variant="small" color="muted">
