@@ -5,18 +5,27 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useLanguage } from "@/i18n";
 import { Column, Icon, Row, Text } from "@/ui";
+import { formatCompactMoney } from "./_lib/formatCompactMoney";
 import { formatSubtitle } from "./_lib/formatSubtitle";
 import { TYPE_ICONS } from "./_lib/appearance";
 import { ConditionPill } from "./ConditionPill";
 import { ItemCover } from "./ItemCover";
 
-export function ItemPrice({ item }: { item: ItemFields }) {
+/** `isCompact` abbreviates a price that is too long for a grid card. */
+export function ItemPrice({
+  item,
+  isCompact,
+}: {
+  item: ItemFields;
+  isCompact?: boolean;
+}) {
   const language = useLanguage();
   const price = priceOf(item);
   if (price === null && item.quantity === 1) return null;
+  const formatPrice = isCompact ? formatCompactMoney : formatMoney;
   return (
     <Text tabular variant="label" color="accent" style={styles.price}>
-      {price !== null && formatMoney(price, item.currency, language)}
+      {price !== null && formatPrice(price, item.currency, language)}
       {item.quantity > 1 && (
         <Text variant="caption" color="muted">{` ×${item.quantity}`}</Text>
       )}

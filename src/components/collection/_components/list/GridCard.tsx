@@ -27,7 +27,7 @@ export const GridCard = memo(function GridCard({ item }: { item: Item }) {
           </Text>
           <Row wrap gap="xs">
             <Icon name={TYPE_ICONS[item.type]} size={13} tint={item.type} />
-            <ItemPrice item={item} />
+            <ItemPrice isCompact item={item} />
           </Row>
           {item.condition && (
             <Row>
