@@ -169,7 +169,9 @@ test("the Account screen names an item that the server rejected", async ({
 test("the More tab shows the sync status", async ({ page }) => {
   await signInWithItem(page);
   await page.goto("/more");
-  await expect(getButton(page, "Account")).toContainText("Last sync: today");
+  await expect(getButton(page, "Account")).toContainText(
+    /Last sync: today, \d+:\d\d [AP]M/,
+  );
 });
 
 test("signing out with changes waiting asks first", async ({ page }) => {

@@ -9,7 +9,8 @@ export const sync = {
   changesWaiting: "{count, plural, one {# change} other {# changes}} waiting",
   photosWaiting: "{count, plural, one {# photo} other {# photos}} waiting",
   changesReceived: "{count, plural, one {# change} other {# changes}} received",
-  lastSync: "Last sync: {time}",
+  lastSync: "Last sync: {date}, {time}",
+  lastSyncToday: "Last sync: today, {time}",
   neverSynced: "Not synced yet",
   rejected:
     "The server did not accept {count, plural, one {# change, which is} other {# changes, which are}} only on this phone. Update Rafta, or edit and save again.",

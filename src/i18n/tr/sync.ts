@@ -11,7 +11,8 @@ export const sync: typeof english = {
   changesWaiting: "{count, number} değişiklik bekliyor",
   photosWaiting: "{count, number} fotoğraf bekliyor",
   changesReceived: "{count, number} değişiklik alındı",
-  lastSync: "Son eşitleme: {time}",
+  lastSync: "Son eşitleme: {date}, {time}",
+  lastSyncToday: "Son eşitleme: bugün {time}",
   neverSynced: "Henüz eşitlenmedi",
   rejected:
     "Sunucunun kabul etmediği {count, number} değişiklik yalnızca bu telefonda duruyor. Rafta’yı güncelle ya da düzenleyip yeniden kaydet.",

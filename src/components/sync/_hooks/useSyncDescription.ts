@@ -1,15 +1,12 @@
-import { formatRelative } from "date-fns/formatRelative";
-import { enGB } from "date-fns/locale/en-GB";
-import { tr } from "date-fns/locale/tr";
+import { isToday } from "date-fns/isToday";
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
 import { useKept } from "@/hooks/useKept";
 import { useLanguage } from "@/i18n";
+import { formatDate, formatTime } from "@/i18n/dateTime";
 import { getCheckpointSlot, type SyncState } from "@/lib/sync";
 import { useActiveSync } from "../_lib/activeSync";
-
-const DATE_LOCALES = { en: enGB, tr };
 
 function getStatus(state: SyncState, waitingCount: number) {
   if (state.isSyncing) return "syncing";
@@ -20,7 +17,7 @@ function getStatus(state: SyncState, waitingCount: number) {
 /** Returns the status and its translated detail lines, most important first. Null when signed out. */
 export function useSyncDescription() {
   const { t } = useTranslation();
-  const locale = DATE_LOCALES[useLanguage()];
+  const language = useLanguage();
   const archive = useArchive();
   const [{ completedAt }] = useKept(getCheckpointSlot(archive.name));
   const dirtyCount = useSyncExternalStore(
@@ -40,8 +37,9 @@ export function useSyncDescription() {
       t("sync.changesReceived", { count: receivedCount }),
     completedAt === null
       ? t("sync.neverSynced")
-      : t("sync.lastSync", {
-          time: formatRelative(completedAt, new Date(), { locale }),
+      : t(isToday(completedAt) ? "sync.lastSyncToday" : "sync.lastSync", {
+          date: formatDate(completedAt, language),
+          time: formatTime(completedAt, language),
         }),
   ].filter((detail) => detail !== false);
   return {
