@@ -67,3 +67,15 @@ test("the banner returns only after the seventh day without verification", async
   await page.reload();
   await expect(getBanners(page)).toBeVisible();
 });
+
+test("an expired entitlement offers Restore purchase and not Buy Pro", async ({
+  page,
+}) => {
+  await writeStorageEntries(page, [
+    ["kept/entitlement", JSON.stringify({ status: "expired", verifiedAt: 0 })],
+  ]);
+  await page.route("**/health", (route) => route.abort());
+  await page.goto("/pro");
+  await expect(getButton(page, "Restore purchase")).toBeVisible();
+  await expect(getButton(page, "Buy Pro")).toHaveCount(0);
+});

@@ -63,7 +63,9 @@ export function ProScreen() {
           </Row>
         ))}
       </Card>
-      {!isPro && <BillingActions billing={billing} />}
+      {!isPro && (
+        <BillingActions billing={billing} canPurchase={status === "free"} />
+      )}
     </Screen>
   );
 }

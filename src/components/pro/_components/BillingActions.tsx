@@ -10,7 +10,12 @@ import {
   type BillingResult,
 } from "../_lib/entitlement";
 
-export function BillingActions({ billing }: { billing: BillingService }) {
+interface Props {
+  billing: BillingService;
+  canPurchase: boolean;
+}
+
+export function BillingActions({ billing, canPurchase }: Props) {
   const { t } = useTranslation();
   const { kept } = useDevice();
 
@@ -35,14 +40,16 @@ export function BillingActions({ billing }: { billing: BillingService }) {
 
   return (
     <Column gap="sm">
+      {canPurchase && (
+        <Button
+          label={t("pro.purchase")}
+          busy={purchase.isPending}
+          disabled={restore.isPending}
+          onPress={() => purchase.mutate()}
+        />
+      )}
       <Button
-        label={t("pro.purchase")}
-        busy={purchase.isPending}
-        disabled={restore.isPending}
-        onPress={() => purchase.mutate()}
-      />
-      <Button
-        kind="secondary"
+        kind={canPurchase ? "secondary" : "primary"}
         label={t("pro.restore")}
         busy={restore.isPending}
         disabled={purchase.isPending}
