@@ -6,7 +6,7 @@ import { Touchable } from "./Touchable";
 
 const TEXT_COLORS = {
   card: { selected: "onFill", unselected: "text" },
-  header: { selected: "accent", unselected: "onFill" },
+  header: { selected: "fill", unselected: "onFill" },
 } as const;
 
 interface Props<Value> {
@@ -92,5 +92,5 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   textOnly: { flexBasis: 0, justifyContent: "center" },
   cardSelected: { backgroundColor: colors.fill },
-  headerSelected: { backgroundColor: colors.card },
+  headerSelected: { backgroundColor: colors.onFill },
 }));
