@@ -80,7 +80,7 @@ export function RecommendationsScreen() {
           <Spinner fill />
         ) : (
           <EmptyState
-            icon="sparkles"
+            icon="sparkles-outline"
             title={t("recommendations.empty.title")}
             message={t("recommendations.empty.message")}
           >

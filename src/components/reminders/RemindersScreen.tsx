@@ -63,7 +63,7 @@ export function RemindersScreen() {
           title={t("reminders.empty.title")}
           message={t("reminders.empty.message")}
         >
-          <Button label={t("reminders.add")} onPress={openSheet} />
+          <Button icon="add" label={t("reminders.add")} onPress={openSheet} />
         </EmptyState>
       )}
       {isSheetOpen && (

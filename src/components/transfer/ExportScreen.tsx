@@ -41,6 +41,7 @@ export function ExportScreen() {
           message={t("transfer.export.emptyMessage")}
         >
           <Button
+            icon="add"
             label={t("transfer.export.addItem")}
             onPress={() => router.dismissTo("/add")}
           />
