@@ -5,7 +5,7 @@ import { CONDITION_TINTS, TYPE_ICONS } from "@/components/shelf";
 import { useArchiveRead } from "@/hooks/useArchive";
 import type { Archive } from "@/lib/archive";
 import { Button, EmptyState, Screen } from "@/ui";
-import { Breakdown, type BreakdownRow } from "./_components/Breakdown";
+import { Breakdown, type SubtotalRow } from "./_components/Breakdown";
 import { TotalsCard } from "./_components/TotalsCard";
 import { ValueChart } from "./_components/ValueChart";
 
@@ -21,7 +21,7 @@ export function StatsScreen() {
     icon: TYPE_ICONS[type],
     totals: summary.byType[type],
   }));
-  const conditionRows: BreakdownRow[] = [
+  const conditionRows: SubtotalRow[] = [
     ...CONDITIONS.map((condition) => ({
       label: t(`common.conditions.${condition}`),
       tint: CONDITION_TINTS[condition],

@@ -5,10 +5,10 @@ import { useArchiveRead } from "@/hooks/useArchive";
 import { useKept } from "@/hooks/useKept";
 import type { Archive, Query } from "@/lib/archive";
 import { Button, EmptyState } from "@/ui";
-import { useCollectionQuery } from "../_hooks/useCollectionQuery";
+import { useDeferredQuery } from "../_hooks/useDeferredQuery";
 import { clearSearchAndFilters } from "../_hooks/useFilterStore";
 import { viewModeSlot } from "../_lib/preferences";
-import { ActiveFilterChips } from "./filter/ActiveFilterChips";
+import { AppliedFilterChips } from "./filter/AppliedFilterChips";
 import { GridList } from "./list/GridList";
 import { RowList } from "./list/RowList";
 import { SeriesList } from "./list/SeriesList";
@@ -49,12 +49,12 @@ const QueryResults = memo(function QueryResults({ query }: { query: Query }) {
   return (
     <>
       <ResultsToolbar items={items} />
-      <ActiveFilterChips />
+      <AppliedFilterChips />
       {items.length > 0 ? <List query={query} items={items} /> : <NoResults />}
     </>
   );
 });
 
 export function CollectionResults() {
-  return <QueryResults query={useCollectionQuery()} />;
+  return <QueryResults query={useDeferredQuery()} />;
 }

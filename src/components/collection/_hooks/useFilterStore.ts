@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { EMPTY_FILTERS, type Filters } from "../_lib/filters";
+import { NO_FILTERS, type Filters } from "../_lib/filters";
 
 interface FilterState {
   searchText: string;
@@ -8,7 +8,7 @@ interface FilterState {
 
 export const useFilterStore = create<FilterState>(() => ({
   searchText: "",
-  filters: EMPTY_FILTERS,
+  filters: NO_FILTERS,
 }));
 
 export function setSearchText(searchText: string) {

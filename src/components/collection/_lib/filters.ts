@@ -10,7 +10,7 @@ export interface Filters {
   price: Query["price"];
 }
 
-export const EMPTY_FILTERS: Filters = {
+export const NO_FILTERS: Filters = {
   types: [],
   conditions: [],
   tags: [],

@@ -20,7 +20,7 @@ interface RowProps {
   onEdit(rowId: string): void;
 }
 
-function ReviewRow({ plannedRow, onEdit }: RowProps) {
+function ReviewListRow({ plannedRow, onEdit }: RowProps) {
   return (
     <View style={styles.row}>
       <TrayRowCard plannedRow={plannedRow} onEdit={onEdit}>
@@ -32,7 +32,7 @@ function ReviewRow({ plannedRow, onEdit }: RowProps) {
 
 /** Every keystroke rebuilds the plan, so props are compared by value. */
 const MemoizedReviewRow = memo(
-  ReviewRow,
+  ReviewListRow,
   (previous, next) => replaceEqualDeep(previous, next) === previous,
 );
 

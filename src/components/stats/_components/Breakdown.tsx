@@ -8,7 +8,7 @@ import type { Totals } from "@/lib/archive";
 import { radius, themedStyles, useTheme, type TintName } from "@/theme";
 import { Column, IconDisc, Row, Section, Text, type IconName } from "@/ui";
 
-export interface BreakdownRow {
+export interface SubtotalRow {
   label: string;
   tint: TintName;
   icon?: IconName;
@@ -28,7 +28,7 @@ export function Breakdown({
   rows,
 }: {
   title: string;
-  rows: BreakdownRow[];
+  rows: SubtotalRow[];
 }) {
   const { t } = useTranslation();
   const styles = useStyles();

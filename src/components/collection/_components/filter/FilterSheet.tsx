@@ -6,7 +6,7 @@ import type { Archive } from "@/lib/archive";
 import { Button, Choice, Column, Row, SectionHeading, Sheet } from "@/ui";
 import { updateFilters, useFilterStore } from "../../_hooks/useFilterStore";
 import { usePriceRangeInput } from "../../_hooks/usePriceRangeInput";
-import { EMPTY_FILTERS } from "../../_lib/filters";
+import { NO_FILTERS } from "../../_lib/filters";
 import { MultiSelectChips } from "../MultiSelectChips";
 import { TagPicker } from "../TagPicker";
 import { PriceRangeFields } from "./PriceRangeFields";
@@ -45,7 +45,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   );
 
   function clearDraft() {
-    setDraft(EMPTY_FILTERS);
+    setDraft(NO_FILTERS);
     priceInput.updateInput({ minText: "", maxText: "" });
   }
 

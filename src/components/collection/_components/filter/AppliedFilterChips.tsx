@@ -51,7 +51,7 @@ function useActiveFilters(): ActiveFilter[] {
   return activeFilters;
 }
 
-export function ActiveFilterChips() {
+export function AppliedFilterChips() {
   const { t } = useTranslation();
   const activeFilters = useActiveFilters();
   if (activeFilters.length === 0) return null;

@@ -5,7 +5,7 @@ import { sortSlot } from "../_lib/preferences";
 import { useFilterStore } from "./useFilterStore";
 
 /** The current search, filters and sort. Deferred, so that rendering results never blocks typing. */
-export function useCollectionQuery(): Query {
+export function useDeferredQuery(): Query {
   const { searchText, filters } = useFilterStore();
   const [sort] = useKept(sortSlot);
   const homeCurrency = useDefaultCurrency();
