@@ -109,6 +109,32 @@ test.describe("Type code", () => {
   });
 });
 
+test.describe("brands that share a code's prefix", () => {
+  const CODE = "887961189599";
+  const CARS = [
+    { brand: "Tomica" },
+    { brand: "Tomica" },
+    { brand: "Hot Wheels", code: "887961100006" },
+    { brand: "Matchbox", code: "887961100013" },
+  ].map((car) => ({ type: "model_car", title: "Car", ...car }));
+  const EXPECTED_BRANDS = ["Hot Wheels", "Matchbox", "Tomica"];
+  const getBrandChips = (page) =>
+    getButton(page, /^(Hot Wheels|Matchbox|Tomica)$/);
+
+  test("are suggested first in the form", async ({ page }) => {
+    await openAppWithItems(page, CARS, `/item/new?type=model_car&code=${CODE}`);
+    await expect(getBrandChips(page)).toHaveText(EXPECTED_BRANDS);
+  });
+
+  test("are suggested first for a tray row", async ({ page }) => {
+    await openAppWithItems(page, CARS, "/type-code?mode=batch&type=model_car");
+    await typeCodes(page, [CODE]);
+    await getButton(page, "Review").click();
+    await getButton(page, /Needs a title/).click();
+    await expect(getBrandChips(page)).toHaveText(EXPECTED_BRANDS);
+  });
+});
+
 test.describe("tray", () => {
   test("survives a restart", async ({ page }) => {
     await page.goto("/type-code?mode=batch");

@@ -1,5 +1,10 @@
 import { formatCode } from "@rafta/core/codes";
-import { ITEM_LIMITS, ITEM_TYPES, TYPE_LAYOUTS } from "@rafta/core/item";
+import {
+  ITEM_LIMITS,
+  ITEM_TYPES,
+  TYPE_LAYOUTS,
+  type TypeField,
+} from "@rafta/core/item";
 import { useTranslation } from "react-i18next";
 import { SuggestingInput, TypePicker } from "@/components/item";
 import { asVolume } from "@/lib/lookup";
@@ -24,11 +29,10 @@ export function EditRowSheet({ rowId, onClose }: Props) {
   const { row, fields, chips } = plannedRow;
   const { edits } = row;
   const layout = TYPE_LAYOUTS[fields.type];
-  const inferredSeries = fields[layout.series]
-    ? []
-    : chips
-        .filter(({ field }) => field === layout.series)
-        .map(({ value }) => value);
+  const listInferredValues = (name: TypeField) =>
+    chips
+      .filter(({ field }) => field === name && !fields[name])
+      .map(({ value }) => value);
   const numberText = edits.number?.trim() ?? "";
   const isVolumeInvalid =
     layout.number === "volume" &&
@@ -61,7 +65,7 @@ export function EditRowSheet({ rowId, onClose }: Props) {
         type={fields.type}
         maxLength={ITEM_LIMITS.line}
         value={edits.series ?? fields[layout.series] ?? ""}
-        pinnedSuggestions={inferredSeries}
+        pinnedSuggestions={listInferredValues(layout.series)}
         onChangeText={(series) => editRow(row, { series })}
       />
       {layout.number && (
@@ -80,6 +84,7 @@ export function EditRowSheet({ rowId, onClose }: Props) {
           type={fields.type}
           maxLength={ITEM_LIMITS.line}
           value={edits.maker ?? fields[layout.maker] ?? ""}
+          pinnedSuggestions={listInferredValues(layout.maker)}
           onChangeText={(maker) => editRow(row, { maker })}
         />
       )}

@@ -78,7 +78,7 @@ export function TypeFieldInput({ name, type, lookup }: Props) {
       type={type}
       pinnedSuggestions={
         name === layout.maker
-          ? listSeriesMakers(archive, type, seriesName)
+          ? [...listSeriesMakers(archive, type, seriesName), ...inferredValues]
           : inferredValues
       }
       onSelectSuggestion={name === layout.series ? fillSeriesMaker : undefined}
