@@ -1,4 +1,4 @@
-import { caseless } from "../text";
+import { caseless, compareKeys } from "../text";
 import {
   parseIrregularNumber,
   parseCounter,
@@ -14,17 +14,15 @@ interface Run {
   last: Counter;
 }
 
-const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
-
 function runsOf(numbers: readonly string[]): Run[] {
   const counted = numbers
     .flatMap((number) => parseCounter(number) ?? [])
     .map((counter) => ({ counter, family: caseless(counter.prefix) }))
     .sort(
       (a, b) =>
-        compareText(a.family, b.family) ||
+        compareKeys(a.family, b.family) ||
         a.counter.value - b.counter.value ||
-        compareText(a.counter.suffix, b.counter.suffix),
+        compareKeys(a.counter.suffix, b.counter.suffix),
     );
   const runs: Run[] = [];
   for (const { counter, family } of counted) {
@@ -52,7 +50,7 @@ export function describeRuns(numbers: readonly string[]): string {
   }));
   const others = [...new Set(numbers)]
     .filter((number) => !parseCounter(number))
-    .sort(compareText)
+    .sort(compareKeys)
     .map((text) => ({
       text,
       place: parseIrregularNumber(text) ?? Number.MAX_VALUE,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createLazy } from "../memoize";
 import {
   itemSchema,
   photoSchema,
@@ -81,15 +82,14 @@ export function toLists(versions: Iterable<Version>): Lists {
 const identifiedSchema = z.object({ id: z.string().max(64) });
 
 /** Compiled on first use, which keeps the compilation out of the app's launch. */
-let compiledItemSchema: typeof itemSchema | undefined;
+const getCompiledItemSchema = createLazy(() => z.compile(itemSchema));
 
 function getRecordSchema(kind: RecordKind, input: unknown) {
   if (typeof input === "object" && input && "purged" in input)
     return tombstoneSchema;
   if (kind === "photo") return photoSchema;
   if (kind === "reminder") return reminderSchema;
-  compiledItemSchema ??= z.compile(itemSchema);
-  return compiledItemSchema;
+  return getCompiledItemSchema();
 }
 
 export function parseLists(lists: Lists): {

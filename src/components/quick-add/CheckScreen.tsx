@@ -9,7 +9,6 @@ import { Button, Screen } from "@/ui";
 import { AttachCodeSheet } from "./_components/AttachCodeSheet";
 import { CheckResultPanel } from "./_components/CheckResultPanel";
 import { TypeCodeSheet } from "./_components/TypeCodeSheet";
-import { useIndexWarmUp } from "./_hooks/useIndexWarmUp";
 
 type OpenSheet =
   | { name: "typeCode" }
@@ -23,7 +22,6 @@ export function CheckScreen() {
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const closeSheet = () => setOpenSheet(null);
-  useIndexWarmUp();
 
   async function handleScan(scan: Scan) {
     const id = randomUUID();

@@ -3,7 +3,7 @@ import { makerOf } from "@rafta/core/item";
 import {
   distinct,
   seriesName,
-  unanimous,
+  findUnanimousValue,
   type Evidence,
   type Shelf,
 } from "./evidence";
@@ -39,10 +39,10 @@ export function collectComicEvidence(
   const { maker, likelyMakers } = inferMaker(shelf, gtin13, "comic");
   return {
     sure: {
-      series: unanimous(seriesNames),
+      series: findUnanimousValue(seriesNames),
       number: addOn?.isCertain ? addOn.issue : null,
       // An imprint shares its parent's prefix, so the series' own publisher takes precedence.
-      maker: unanimous(issues.map(makerOf)) ?? maker,
+      maker: findUnanimousValue(issues.map(makerOf)) ?? maker,
     },
     likelySeries: distinct(seriesNames),
     likelyNumbers: addOn ? [addOn.issue] : [],

@@ -35,9 +35,10 @@ export function distinct(values: readonly (string | null)[]): string[] {
   return tally(values).map(({ value }) => value);
 }
 
-export function unanimous(values: readonly (string | null)[]): string | null {
-  const [only = null, other] = distinct(values);
-  return other === undefined ? only : null;
+export function findUnanimousValue(
+  values: readonly (string | null)[],
+): string | null {
+  return findDominantValue(values, 1);
 }
 
 /** The value that at least `minShare` of the non-null `values` have. */

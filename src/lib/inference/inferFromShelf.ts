@@ -11,7 +11,12 @@ import {
 import type { Language } from "@rafta/core/text";
 import { namingFields, type Naming } from "../lookup";
 import { collectComicEvidence, seriesDigits } from "./comics";
-import { seriesName, unanimous, type Evidence, type Shelf } from "./evidence";
+import {
+  seriesName,
+  findUnanimousValue,
+  type Evidence,
+  type Shelf,
+} from "./evidence";
 import { collectNeighbourEvidence } from "./neighbours";
 
 const MAX_CHIPS_PER_FIELD = 3;
@@ -38,12 +43,12 @@ function findSameProduct(shelf: Shelf, code: string, type: ItemType) {
   const items = shelf
     .findItemsByProduct(code)
     .filter((item) => item.type === type && codeKey(item.code ?? "") === key);
-  const title = unanimous(items.map((item) => item.title));
+  const title = findUnanimousValue(items.map((item) => item.title));
   const naming: Naming = {
     title,
-    series: unanimous(items.map(seriesName)),
-    number: unanimous(items.map(numberOf)),
-    maker: unanimous(items.map(makerOf)),
+    series: findUnanimousValue(items.map(seriesName)),
+    number: findUnanimousValue(items.map(numberOf)),
+    maker: findUnanimousValue(items.map(makerOf)),
   };
   return title ? naming : null;
 }

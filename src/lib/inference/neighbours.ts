@@ -4,7 +4,7 @@ import type { Naming } from "../lookup";
 import {
   distinct,
   seriesName,
-  unanimous,
+  findUnanimousValue,
   type Evidence,
   type Shelf,
 } from "./evidence";
@@ -50,7 +50,7 @@ function volumeInStep(neighbours: Neighbour[]): Naming {
   const after = neighbours.find(({ offset }) => offset > 0);
   if (!before?.item.series || !after?.item.series) return {};
   if (before.item.volume === null || after.item.volume === null) return {};
-  const series = unanimous([before.item.series, after.item.series]);
+  const series = findUnanimousValue([before.item.series, after.item.series]);
   const volume = before.item.volume - before.offset;
   const isInStep = volume === after.item.volume - after.offset;
   return series && isInStep ? { series, number: String(volume) } : {};

@@ -1,8 +1,8 @@
 import { randomUUID } from "expo-crypto";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useArchive } from "@/hooks/useArchive";
 import { useDevice } from "@/hooks/useDevice";
+import { useExclusiveTask } from "@/hooks/useExclusiveTask";
 import { runWrite } from "@/hooks/write";
 import type { Candidate } from "../_lib/candidates";
 import { dismissedKeysSlot, getDismissalKeys } from "../_lib/dismissals";
@@ -11,18 +11,15 @@ export function useRecommendationActions(candidate: Candidate) {
   const { t } = useTranslation();
   const { kept } = useDevice();
   const archive = useArchive();
-  const isSaving = useRef(false);
+  const { runTask } = useExclusiveTask();
   const { title } = candidate.item;
 
-  async function addToWishlist() {
-    if (isSaving.current) return;
-    isSaving.current = true;
+  async function saveCandidate() {
     const item = { ...candidate.item, id: randomUUID() };
     await runWrite(
       () => archive.saveRecords({ items: [item] }),
       t("recommendations.added", { title }),
     );
-    isSaving.current = false;
   }
 
   async function dismissCandidate() {
@@ -38,5 +35,5 @@ export function useRecommendationActions(candidate: Candidate) {
     );
   }
 
-  return { addToWishlist, dismissCandidate };
+  return { addToWishlist: () => runTask(saveCandidate), dismissCandidate };
 }
