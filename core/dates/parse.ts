@@ -12,19 +12,40 @@ const LONGEST_TEXT = 40;
 const YEARS = { first: 1800, last: 2199 };
 const TIME_OF_DAY = /[T ]\d\d?:\d\d.*$/;
 const ORDINAL = /(\d)(st|nd|rd|th)\b/i;
-const SEPARATORS = /[\s,./\-–年月日]+/;
+const WORDS = /[^\s,./\-–年月日]+/g;
+const YEAR = /^\d{4}$/;
+const DAY_OR_MONTH = /^\d\d?$/;
+
+/** A date as stored, with a day that every month has. */
+const STORED_DATE = /^(19|20)\d\d(-(0[1-9]|1[0-2])(-(0[1-9]|1\d|2[0-8]))?)?$/;
+
+const SHORTEST_MONTH_LENGTH = 28;
+
+function isDayInMonth(year: number, month: number, day: number): boolean {
+  return (
+    day <= SHORTEST_MONTH_LENGTH ||
+    day <= new Date(Date.UTC(year, month, 0)).getUTCDate()
+  );
+}
+
+function formatDatePart(part: number): string {
+  return part ? `-${String(part).padStart(2, "0")}` : "";
+}
 
 /** A zero month or day is one that the source does not know. */
-function calendarDate(year: number, month = 0, day = 0): ParsedDate {
-  const lastDay = month ? new Date(Date.UTC(year, month, 0)).getUTCDate() : 0;
-  if (year < YEARS.first || year > YEARS.last || month > 12 || day > lastDay) {
+function createCalendarDate(year: number, month = 0, day = 0): ParsedDate {
+  const isValidDay = month ? isDayInMonth(year, month, day) : !day;
+  if (year < YEARS.first || year > YEARS.last || month > 12 || !isValidDay) {
     return NOT_A_DATE;
   }
-  const known = [year, month, day].filter(Boolean);
-  return {
-    ok: true,
-    date: known.map((part) => String(part).padStart(2, "0")).join("-"),
-  };
+  return { ok: true, date: year + formatDatePart(month) + formatDatePart(day) };
+}
+
+function splitDateWords(text: string): string[] {
+  const separatedText = text
+    .replace(ORDINAL, "$1")
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3");
+  return separatedText.match(WORDS) ?? [];
 }
 
 /**
@@ -36,37 +57,38 @@ export function parseCalendarDate(
   text: string,
   { order }: { order?: DateOrder } = {},
 ): ParsedDate {
-  const tidy = text.trim();
-  if (tidy === "" || tidy === "0000-00-00") return { ok: true, date: null };
-  if (tidy.length > LONGEST_TEXT) return NOT_A_DATE;
+  if (STORED_DATE.test(text)) return { ok: true, date: text };
 
-  const written = tidy.replace(TIME_OF_DAY, "");
-  const words = written
-    .replace(ORDINAL, "$1")
-    .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3")
-    .split(SEPARATORS)
-    .filter(Boolean);
-  const yearAt = words.findIndex((word) => /^\d{4}$/.test(word));
-  if (yearAt < 0 || words.length > 3) return NOT_A_DATE;
-  if (yearAt !== 0 && yearAt !== words.length - 1) return NOT_A_DATE;
+  const trimmedText = text.trim();
+  if (trimmedText === "" || trimmedText === "0000-00-00")
+    return { ok: true, date: null };
+  if (trimmedText.length > LONGEST_TEXT) return NOT_A_DATE;
 
-  const year = Number(words[yearAt]);
-  const rest = words.filter((_, index) => index !== yearAt);
-  const isNumber = (word: string) => /^\d\d?$/.test(word);
-  const [first, second] = rest.filter(isNumber).map(Number);
-  const [name, otherName] = rest.filter((word) => !isNumber(word));
+  const dateText = trimmedText.replace(TIME_OF_DAY, "");
+  const words = splitDateWords(dateText);
+  const isYearFirst = YEAR.test(words[0] ?? "");
+  const yearWord = (isYearFirst ? words.shift() : words.pop()) ?? "";
+  if (!YEAR.test(yearWord) || words.length > 2) return NOT_A_DATE;
+
+  const year = Number(yearWord);
+  const [first, second] = words
+    .filter((word) => DAY_OR_MONTH.test(word))
+    .map(Number);
+  const [name, otherName] = words.filter((word) => !DAY_OR_MONTH.test(word));
   if (name) {
     const month = monthNamed(name);
-    return month && !otherName ? calendarDate(year, month, first) : NOT_A_DATE;
+    return month && !otherName
+      ? createCalendarDate(year, month, first)
+      : NOT_A_DATE;
   }
-  if (yearAt === 0 || first === undefined || second === undefined) {
-    return calendarDate(year, first, second);
+  if (isYearFirst || first === undefined || second === undefined) {
+    return createCalendarDate(year, first, second);
   }
 
-  const dayFirst = calendarDate(year, second, first);
-  const monthFirst = calendarDate(year, first, second);
+  const dayFirst = createCalendarDate(year, second, first);
+  const monthFirst = createCalendarDate(year, first, second);
   if (order) return order === "dayFirst" ? dayFirst : monthFirst;
-  if (written.includes(".") || !monthFirst.ok || first === second) {
+  if (dateText.includes(".") || !monthFirst.ok || first === second) {
     return dayFirst;
   }
   return dayFirst.ok ? { ok: false, problem: "ambiguous" } : monthFirst;

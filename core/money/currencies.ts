@@ -64,6 +64,10 @@ export function currencySign(currency: string): string {
   return TABLE[currency]?.sign ?? currency;
 }
 
+const CURRENCY_BY_SIGN = new Map(
+  CURRENCIES.map((currency) => [currencySign(currency), currency]),
+);
+
 function hasSpelling(currency: string, spelling: string): boolean {
   return TABLE[currency]?.spellings?.includes(spelling) ?? false;
 }
@@ -76,7 +80,7 @@ export function currencyOfSign(text: string, inUse?: string): string | null {
   const sign = text.toUpperCase();
   if (sign === inUse || sign in TABLE) return sign;
   if (inUse && hasSpelling(inUse, sign)) return inUse;
-  const signOwner = CURRENCIES.find((code) => TABLE[code]?.sign === sign);
+  const signOwner = CURRENCY_BY_SIGN.get(sign);
   if (signOwner) return signOwner;
   const candidates = CURRENCIES.filter((code) => hasSpelling(code, sign));
   return candidates.length === 1 ? candidates[0]! : null;

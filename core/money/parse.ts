@@ -21,23 +21,31 @@ interface AmountOptions {
 const LONGEST_TEXT = 40;
 const WHOLE_DIGITS = 9;
 const SIGN_FIGURE_SIGN = /^([^\d.,]*)([\d.,' ]+)([^\d.,]*)\.?$/;
-const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(\1\d{3})*$/;
+/** Captures the whole part, its group mark, the decimal mark and the fraction. */
+const FIGURE = /^([1-9]\d{0,2}([.,' ])\d{3}(?:\2\d{3})*|\d*)(?:([.,])(\d*))?$/;
+/** Full-width forms, which Japanese keyboards type, a curly apostrophe, or whitespace other than a space. */
+const IRREGULAR_CHARACTER = /[\uff00-\uffef’]|[^\S ]/;
+
+function normalizeCharacters(text: string): string {
+  if (!IRREGULAR_CHARACTER.test(text)) return text;
+  return text
+    .replace(/[\uff00-\uffef]/g, (wide) => wide.normalize("NFKC"))
+    .replace(/\s/g, " ")
+    .replaceAll("’", "'");
+}
 
 /** The digits on each side of the decimal mark, or null when the marks make no sense. */
 function splitFigure(figure: string, decimalMark: DecimalMark) {
-  const digitsOf = (text: string) => text.replace(/\D/g, "");
-  const [, groupMark, moreGroups] = GROUPED.exec(figure) ?? [];
-  if (groupMark && (groupMark !== decimalMark || moreGroups)) {
-    return { whole: digitsOf(figure), fraction: "" };
-  }
-  const [, whole = figure, mark, fraction = ""] =
-    /^(.*)([.,])(\d*)$/.exec(figure) ?? [];
-  const isSound =
-    /^\d*$/.test(whole) ||
-    (GROUPED.test(whole) && !whole.includes(mark ?? decimalMark));
-  return isSound && (whole || fraction)
-    ? { whole: digitsOf(whole), fraction }
-    : null;
+  const [, whole = "", groupMark, mark, fraction = ""] =
+    FIGURE.exec(figure) ?? [];
+  if (!whole && !fraction) return null;
+  if (!groupMark) return { whole, fraction };
+  if (groupMark === mark) return null;
+  const groups = whole.split(groupMark);
+  const isDecimal = groupMark === decimalMark && groups.length === 2 && !mark;
+  return isDecimal
+    ? { whole: groups[0]!, fraction: groups[1]! }
+    : { whole: groups.join(""), fraction };
 }
 
 /** Reads a price as people write it. It never rounds and never guesses. */
@@ -48,16 +56,12 @@ export function parseAmount(
   if (STORED_AMOUNT.test(text))
     return { ok: true, amount: text, currency: null };
 
-  // Japanese keyboards type full-width digits and signs.
-  const tidy = text
-    .replace(/[\uff00-\uffef]/g, (wide) => wide.normalize("NFKC"))
-    .replace(/\s/g, " ")
-    .replaceAll("’", "'")
-    .trim();
-  if (tidy === "") return { ok: true, amount: null, currency: null };
-  if (tidy.length > LONGEST_TEXT) return { ok: false, problem: "notANumber" };
+  const normalizedText = normalizeCharacters(text).trim();
+  if (normalizedText === "") return { ok: true, amount: null, currency: null };
+  if (normalizedText.length > LONGEST_TEXT)
+    return { ok: false, problem: "notANumber" };
 
-  const unsigned = tidy.replace(/^(\D*)[-−]/, "$1");
+  const unsigned = normalizedText.replace(/^(\D*)[-−]/, "$1");
   const [, before = "", figure = "", after = ""] =
     SIGN_FIGURE_SIGN.exec(unsigned) ?? [];
   const parts = splitFigure(figure.trim(), decimalMark);
@@ -68,7 +72,7 @@ export function parseAmount(
     ? !first || currencyOfSign(first, currency) === currency
     : !last;
   if (!parts || !signsAgree) return { ok: false, problem: "notANumber" };
-  if (unsigned !== tidy) return { ok: false, problem: "negative" };
+  if (unsigned !== normalizedText) return { ok: false, problem: "negative" };
   if (parts.fraction.length > 2) {
     return { ok: false, problem: "tooManyDecimals" };
   }

@@ -55,6 +55,7 @@ describe.each(LANGUAGES)("a price typed in %s", (language) => {
     ["12 34", "notANumber"],
     ["1,23,4", "notANumber"],
     ["1.234.56", "notANumber"],
+    ["1.234,567.89", "notANumber"],
     ["5k", "notANumber"],
     ["20 kr", "notANumber"],
     ["$20 TL", "notANumber"],
