@@ -29,7 +29,7 @@ function saveNewTitles(archive, firstNumber, count) {
 
 function expectSameResultsAsFullScan(archive) {
   const titles = listTitles(archive);
-  const searchTexts = titles.map(buildSearchText);
+  const searchTexts = titles.map((title) => buildSearchText([title]));
   for (const text of generateTexts(100, 5, 3)) {
     const query = parseSearchQuery(text);
     const expected = titles.filter((_, index) =>

@@ -1,3 +1,4 @@
+import { ITEM_LIMITS } from "@rafta/core/item";
 import { LANGUAGES } from "@rafta/core/text";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
@@ -69,6 +70,8 @@ test.each([
 
 test.each([
   [{ series: "Zagor" }, "zag"],
+  [{ series: "Zagor", title: "Zagor #1" }, "zagor 1"],
+  [{ series: "Man", title: "Batman #1" }, "man"],
   [{ set: "Core" }, "core"],
   [{ issueNumber: "13a" }, "13a"],
   [{ volume: 0 }, "0"],
@@ -82,9 +85,22 @@ test.each([
   [{ code: "9780743419260" }, "978-0-74"],
   [{ code: "9780743419260" }, "0-7434-1926-X"],
   [{ code: "074341926X" }, "ISBN 978-0-7434-1926-0"],
+  [{ code: "074341926X" }, "74341926"],
   [{ code: "050000463916" }, "0050000463916"],
 ])("an item with %j is found by %s", async (fields, text) => {
   expect(await isFound(fields, text)).toBe(true);
+});
+
+test.each(["torn cover", "Spider-Man 045", "進撃の巨人"])(
+  "repeating %s does not lengthen the search text",
+  (text) => {
+    expect(buildSearchText([`${text} ${text}`])).toBe(buildSearchText([text]));
+  },
+);
+
+test("the last word of the longest allowed notes is found", async () => {
+  const notes = " cover".padStart(ITEM_LIMITS.notes, "1 ");
+  expect(await isFound({ notes }, "cover")).toBe(true);
 });
 
 test("a search reflects an edit made between two keystrokes", async () => {
@@ -112,7 +128,7 @@ test("results do not depend on what was typed before", async () => {
     else text = key === "backspace" ? text.slice(0, -1) : text + key;
     const query = parseSearchQuery(text);
     const expected = sortedTitles.filter((title) =>
-      isSearchMatch(buildSearchText(title), query),
+      isSearchMatch(buildSearchText([title]), query),
     );
     expect(listTitles(archive, { text }), text).toEqual(expected);
   }

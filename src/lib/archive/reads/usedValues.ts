@@ -17,7 +17,9 @@ export function createUsedValueLister(
   { getRowsByLabels, getRowsByTag, parseLabels }: LabelIndexes,
 ): Archive["listUsedValues"] {
   const getCaselessValue = memoizeByKey(caseless);
-  const getSearchText = memoizeByKey(buildSearchText);
+  const getSearchText = memoizeByKey((value: string) =>
+    buildSearchText([value]),
+  );
 
   function countTags(type?: ItemType) {
     const { category } = table.columns;

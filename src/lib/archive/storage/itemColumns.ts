@@ -88,6 +88,10 @@ function getPriceSource(item: ItemFields): Category["priceSource"] {
   return hasOnlyPurchasePrice ? "purchasePrice" : "value";
 }
 
+function isSeriesInTitle({ title, series }: ItemFields): boolean {
+  return series !== null && title.startsWith(`${series} `);
+}
+
 function deriveValues(item: Item): typeof EMPTY_VALUES {
   const photoIds = item.photoIds.join(LIST_SEPARATOR);
   if (item.deletedAt !== null) return { ...EMPTY_VALUES, photoIds };
@@ -98,16 +102,16 @@ function deriveValues(item: Item): typeof EMPTY_VALUES {
   const tags = item.tags.join(LIST_SEPARATOR);
   const searchedValues = [
     item.title,
-    item.series,
+    isSeriesInTitle(item) ? null : item.series,
     item.set,
     item.issueNumber,
-    item.volume,
+    item.volume?.toString() ?? null,
     item.cardNumber,
     item.publisher,
     item.brand,
     tags,
     item.code,
-    itemProductKey,
+    itemProductKey === item.code ? null : itemProductKey,
     item.notes,
   ];
   return {
@@ -127,7 +131,7 @@ function deriveValues(item: Item): typeof EMPTY_VALUES {
     labels: JSON.stringify(LABEL_FIELDS.map((field) => item[field])),
     tags,
     photoIds,
-    searchText: buildSearchText(searchedValues.join(" ")),
+    searchText: buildSearchText(searchedValues),
   };
 }
 
