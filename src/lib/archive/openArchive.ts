@@ -73,10 +73,10 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
   let revision = 0;
   let snapshotTimer: ReturnType<typeof setTimeout> | undefined;
   const enqueueTask = createTaskQueue();
-  const listeners = new Set<(written: readonly StoredRecord[]) => void>();
+  const listeners = new Set<() => void>();
 
-  function notifyListeners(written: readonly StoredRecord[]) {
-    for (const listener of [...listeners]) listener(written);
+  function notifyListeners() {
+    for (const listener of [...listeners]) listener();
   }
 
   function writeOrderSnapshots() {
@@ -98,11 +98,11 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
       const records = await plan(edits);
       const undoSteps = captureUndoSteps(tables, records);
       const previousRevisions = sumOverTables((table) => table.revision);
-      function onApplied(written: readonly StoredRecord[]) {
+      function onApplied() {
         // A change of dirty flags alone leaves the tables' revisions as they are.
         const revisions = sumOverTables((table) => table.revision);
         if (revisions !== previousRevisions) revision++;
-        notifyListeners(written);
+        notifyListeners();
       }
       await commitRecords(tables, records, onApplied, progress);
       scheduleSnapshots();
@@ -155,7 +155,7 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
       void enqueueTask(async () => {
         await state.orders.prepareTitleKeys();
         revision++;
-        notifyListeners([]);
+        notifyListeners();
         scheduleSnapshots();
       });
     },
@@ -201,7 +201,7 @@ export async function openArchive(options: ArchiveOptions): Promise<Archive> {
         } finally {
           state = await loadState(options, state.orders.language);
           revision++;
-          notifyListeners([]);
+          notifyListeners();
         }
       }),
   };

@@ -146,7 +146,7 @@ export interface Archive {
 
   /** Grows whenever a read may give a new answer. A change of dirty flags alone does not count. */
   getRevision(): number;
-  subscribe(listener: (written: readonly StoredRecord[]) => void): () => void;
+  subscribe(listener: () => void): () => void;
   /** Chooses the alphabet that titles sort in. */
   setLanguage(language: Language): void;
 

@@ -32,6 +32,13 @@ describe("saving", () => {
     expect(listTitles(archive)).toEqual(["Item 1"]);
   });
 
+  test("of two items with one id in a write, the last is stored", async () => {
+    const { archive } = await createArchive();
+    const items = ["First", "Last"].map((title) => createItem(1, { title }));
+    await archive.saveRecords({ items });
+    expect(listTitles(archive)).toEqual(["Last"]);
+  });
+
   test("one invalid item rejects the whole write", async () => {
     const { archive, storage } = await createArchive();
     const items = [createItem(1), createItem(2, { quantity: 0 })];

@@ -76,7 +76,8 @@ export class PrefixIndex {
   constructor(private readonly table: ItemTable) {
     table.addObserver({
       columnNames: ["searchText"],
-      removeRow: (rowIndex) => this.changedRows.add(rowIndex),
+      addRows: (rowIndexes) =>
+        rowIndexes.forEach((rowIndex) => this.changedRows.add(rowIndex)),
     });
   }
 

@@ -61,9 +61,11 @@ export class SortedIndex {
     table.revision = Math.max(table.revision, this.snapshotRevision);
     table.addObserver({
       columnNames: ["state", ...definition.sortColumnNames],
-      removeRow: (rowIndex) => {
+      addRows: (rowIndexes) => {
         // A new row is beyond the end of the flags, where it already reads as unsorted.
-        this.sortedFlags?.fill(0, rowIndex, rowIndex + 1);
+        for (const rowIndex of rowIndexes) {
+          this.sortedFlags?.fill(0, rowIndex, rowIndex + 1);
+        }
         this.isStale = true;
       },
     });

@@ -31,12 +31,12 @@ export class Subtotals {
     this.accumulateRows(rows, 1);
   }
 
-  addRow(rowIndex: number): void {
-    this.accumulateRows([rowIndex], 1);
+  addRows(rowIndexes: readonly number[]): void {
+    this.accumulateRows(rowIndexes, 1);
   }
 
-  removeRow(rowIndex: number): void {
-    this.accumulateRows([rowIndex], -1);
+  removeRows(rowIndexes: readonly number[]): void {
+    this.accumulateRows(rowIndexes, -1);
   }
 
   getTotals(isIncluded: (category: Category) => boolean = () => true): Totals {

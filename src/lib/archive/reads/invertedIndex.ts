@@ -37,7 +37,11 @@ export function createInvertedIndex(
     while (indexedCount < end) addRow(indexedCount++);
   }
 
-  table.addObserver({ columnNames: [columnName], addRow, removeRow });
+  table.addObserver({
+    columnNames: [columnName],
+    removeRows: (rowIndexes) => rowIndexes.forEach(removeRow),
+    addRows: (rowIndexes) => rowIndexes.forEach(addRow),
+  });
   return {
     /** Completes the index first, if need be. */
     getRowsByKey(): ReadonlyMap<string, ReadonlySet<number>> {

@@ -39,7 +39,7 @@ export function createLabelIndexes(table: ItemTable) {
   const labelChanges = { revision: 0 };
   table.addObserver({
     columnNames: ["labels"],
-    removeRow: () => labelChanges.revision++,
+    addRows: () => labelChanges.revision++,
   });
   const labelIndex = createInvertedIndex(table, "labels", (labels) => [labels]);
   const tagIndex = createInvertedIndex(table, "tags", splitList);

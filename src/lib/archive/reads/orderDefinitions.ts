@@ -55,7 +55,8 @@ export function defineTitleOrder(table: ItemTable, language: Language) {
   const titleKeys = new Map<number, string>();
   table.addObserver({
     columnNames: ["title"],
-    removeRow: (rowIndex) => titleKeys.delete(rowIndex),
+    removeRows: (rowIndexes) =>
+      rowIndexes.forEach((rowIndex) => titleKeys.delete(rowIndex)),
   });
 
   function getTitleKey(rowIndex: number): string {

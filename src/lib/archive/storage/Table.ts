@@ -10,13 +10,12 @@ import type { StoredRecord } from "../types";
 import {
   CHUNK_SIZE,
   copyChunk,
-  copyRowsFromChunk,
   decodeChunk,
   encodeChunk,
   findChangedRows,
   isChunk,
   joinChunks,
-  padColumns,
+  replaceChunk,
   setRow,
   type Columns,
 } from "./columns";
@@ -54,16 +53,25 @@ export interface DerivedColumns<K extends RecordKind, Derived> {
   deriveValues(record: Records[K]): Derived;
 }
 
-/** `removeRow` is called before, and `addRow` after, a row changes in any of `columnNames`. */
+/**
+ * `removeRows` is called before, and `addRows` after, rows change in any of
+ * `columnNames`. New rows are passed to `addRows` only.
+ */
 interface RowObserver<ColumnName> {
   columnNames: readonly ColumnName[];
-  removeRow(rowIndex: number): void;
-  addRow?(rowIndex: number): void;
+  removeRows?(rowIndexes: readonly number[]): void;
+  addRows?(rowIndexes: readonly number[]): void;
+}
+
+interface RowWrite<K extends RecordKind> {
+  /** The row's index within its chunk. */
+  offset: number;
+  stored: StoredRecord<K>;
 }
 
 /** The part of a write that falls in one chunk. */
 export interface ChunkWrite {
-  records: StoredRecord[];
+  recordCount: number;
   writeToStorage(): Promise<void>;
   revertStorage(): Promise<void>;
   applyToMemory(): void;
@@ -140,35 +148,34 @@ export class Table<K extends RecordKind, Derived extends object = object> {
    * stored no later than replaced ones. Of two records with one id, the last wins.
    */
   planWrites(records: readonly StoredRecord<K>[]): ChunkWrite[] {
-    const chunks = new Map<number, Map<number, StoredRecord<K>>>();
+    const rowsByChunk = new Map<number, RowWrite<K>[]>();
     let rowCount = this.columns.id.length;
     const allocateRow = memoizeByKey((_id: string) => rowCount++);
     for (const stored of records) {
       const { id } = stored.record;
       const rowIndex = this.getRowIndex(id) ?? allocateRow(id);
       const chunkIndex = Math.floor(rowIndex / CHUNK_SIZE);
-      const recordsByRow = chunks.get(chunkIndex) ?? new Map();
-      chunks.set(chunkIndex, recordsByRow.set(rowIndex, stored));
+      const row = { offset: rowIndex % CHUNK_SIZE, stored };
+      const rows = rowsByChunk.get(chunkIndex);
+      if (rows) rows.push(row);
+      else rowsByChunk.set(chunkIndex, [row]);
     }
-    return [...chunks]
+    return [...rowsByChunk]
       .sort(([a], [b]) => b - a)
-      .map(([index, recordsByRow]) => this.planChunkWrite(index, recordsByRow));
+      .map(([chunkIndex, rows]) => this.planChunkWrite(chunkIndex, rows));
   }
 
-  private planChunkWrite(
-    chunkIndex: number,
-    recordsByRow: Map<number, StoredRecord<K>>,
-  ): ChunkWrite {
+  private planChunkWrite(chunkIndex: number, rows: RowWrite<K>[]): ChunkWrite {
     const name = `${this.kind}/${chunkIndex}`;
     const getUpdatedChunk = createLazy(() => {
       const chunk = copyChunk(this.columns, chunkIndex);
-      recordsByRow.forEach((stored, rowIndex) =>
-        this.setRecord(chunk, rowIndex % CHUNK_SIZE, stored),
-      );
+      for (const { offset, stored } of rows) {
+        this.setRecord(chunk, offset, stored);
+      }
       return chunk;
     });
     return {
-      records: [...recordsByRow.values()] as StoredRecord[],
+      recordCount: rows.length,
       writeToStorage: () =>
         this.entryStore.writeValue(name, encodeChunk(getUpdatedChunk())),
       revertStorage: () => {
@@ -177,8 +184,7 @@ export class Table<K extends RecordKind, Derived extends object = object> {
           ? this.entryStore.writeValue(name, encodeChunk(chunk))
           : this.entryStore.removeValue(name);
       },
-      applyToMemory: () =>
-        this.applyChunk(getUpdatedChunk(), [...recordsByRow.keys()]),
+      applyToMemory: () => this.applyChunk(chunkIndex, getUpdatedChunk()),
     };
   }
 
@@ -204,33 +210,38 @@ export class Table<K extends RecordKind, Derived extends object = object> {
     setRow<Derived>(chunk, offset, derivedValues);
   }
 
-  /** Copies the rows at `rowIndexes` from `chunk` into the table. */
-  private applyChunk(chunk: Columns<BaseRow & Derived>, rowIndexes: number[]) {
+  private applyChunk(chunkIndex: number, chunk: Columns<BaseRow & Derived>) {
     const { columns } = this;
-    padColumns(columns, Math.max(...rowIndexes) + 1, this.emptyRow);
+    const newRows: number[] = [];
+    const editedRows: number[] = [];
+    chunk.revision.forEach((revision, offset) => {
+      const rowIndex = chunkIndex * CHUNK_SIZE + offset;
+      this.revision = Math.max(this.revision, revision);
+      this.dirtyCount += chunk.dirty[offset]! - (columns.dirty[rowIndex] ?? 0);
+      if (rowIndex >= columns.id.length) {
+        newRows.push(rowIndex);
+        this.rowIndexById.set(chunk.id[offset]!, rowIndex);
+      } else if (revision !== columns.revision[rowIndex]) {
+        editedRows.push(rowIndex);
+        this.recordCache.delete(rowIndex);
+      }
+    });
     const changes = this.observers.map((observer) => ({
       observer,
       changedRows: findChangedRows(
         columns,
         chunk,
-        rowIndexes,
+        editedRows,
         observer.columnNames as (keyof Derived)[],
       ),
     }));
     for (const { observer, changedRows } of changes) {
-      changedRows.forEach((rowIndex) => observer.removeRow(rowIndex));
+      observer.removeRows?.(changedRows);
     }
-    for (const rowIndex of rowIndexes) {
-      const offset = rowIndex % CHUNK_SIZE;
-      this.dirtyCount += chunk.dirty[offset]! - columns.dirty[rowIndex]!;
-      if (chunk.revision[offset] === columns.revision[rowIndex]) continue;
-      this.revision = Math.max(this.revision, chunk.revision[offset]!);
-      this.rowIndexById.set(chunk.id[offset]!, rowIndex);
-      this.recordCache.delete(rowIndex);
-    }
-    copyRowsFromChunk(columns, chunk, rowIndexes);
+    replaceChunk(columns, chunkIndex, chunk, this.emptyRow);
     for (const { observer, changedRows } of changes) {
-      changedRows.forEach((rowIndex) => observer.addRow?.(rowIndex));
+      const addedRows = changedRows.concat(newRows);
+      if (addedRows.length > 0) observer.addRows?.(addedRows);
     }
   }
 

@@ -80,18 +80,18 @@ export function setRow<Row extends object>(
   for (const name in row) columns[name][index] = row[name];
 }
 
-/** Appends copies of `emptyRow` until there are at least `rowCount` rows. */
-export function padColumns<Row extends object>(
+/** Overwrites or appends the chunk at `chunkIndex`, filling any gap before it with `emptyRow`. */
+export function replaceChunk<Row extends object>(
   columns: Columns<Row>,
-  rowCount: number,
+  chunkIndex: number,
+  chunk: Columns<Row>,
   emptyRow: Row,
 ): void {
+  const start = chunkIndex * CHUNK_SIZE;
   for (const name in columns) {
     const column = columns[name];
-    const emptyValue = emptyRow[name];
-    for (let index = column.length; index < rowCount; index++) {
-      column[index] = emptyValue;
-    }
+    while (column.length < start) column.push(emptyRow[name]);
+    column.splice(start, CHUNK_SIZE, ...chunk[name]);
   }
 }
 
@@ -109,18 +109,4 @@ export function findChangedRows<Row extends object>(
     }
     return false;
   });
-}
-
-export function copyRowsFromChunk<Row extends object>(
-  columns: Columns<Row>,
-  chunk: Columns<Row>,
-  rowIndexes: readonly number[],
-): void {
-  for (const name in columns) {
-    const source = chunk[name];
-    const target = columns[name];
-    for (const rowIndex of rowIndexes) {
-      target[rowIndex] = source[rowIndex % CHUNK_SIZE]!;
-    }
-  }
 }

@@ -1,42 +1,84 @@
-import type { RecordKind, Records, Tombstone } from "@rafta/core/records";
+import {
+  itemSchema,
+  photoSchema,
+  reminderSchema,
+  type RecordKind,
+  type Records,
+  type Tombstone,
+} from "@rafta/core/records";
 import { isTombstone } from "@rafta/core/sync";
 import { parseJson } from "@/lib/parseJson";
 
 const STAMP_FIELDS = ["createdAt", "updatedAt", "deletedAt", "edits"] as const;
 
-/** A record is stored as a JSON array of these fields. Their order is part of the storage format. */
-const RECORD_FIELDS: { [K in RecordKind]: (keyof Records[K] & string)[] } = {
-  item: [
-    ...STAMP_FIELDS,
-    "type",
-    "status",
-    "title",
-    "series",
-    "issueNumber",
-    "volume",
-    "set",
-    "cardNumber",
-    "brand",
-    "publisher",
-    "scale",
-    "releaseDate",
-    "condition",
-    "grade",
-    "purchasePrice",
-    "currentValue",
-    "targetPrice",
-    "currency",
-    "quantity",
-    "notes",
-    "tags",
-    "favorite",
-    "code",
-    "codeType",
-    "lookupSource",
-    "photoIds",
+type ValueLister<Fields> = <Value>(
+  record: Record<keyof Fields, Value>,
+) => Value[];
+
+/**
+ * A record is stored as a JSON array of these values. Their order is part of
+ * the storage format. A literal encodes faster than a loop over field names.
+ */
+const VALUE_LISTERS: { [K in RecordKind]: ValueLister<Records[K]> } = {
+  item: (item) => [
+    item.createdAt,
+    item.updatedAt,
+    item.deletedAt,
+    item.edits,
+    item.type,
+    item.status,
+    item.title,
+    item.series,
+    item.issueNumber,
+    item.volume,
+    item.set,
+    item.cardNumber,
+    item.brand,
+    item.publisher,
+    item.scale,
+    item.releaseDate,
+    item.condition,
+    item.grade,
+    item.purchasePrice,
+    item.currentValue,
+    item.targetPrice,
+    item.currency,
+    item.quantity,
+    item.notes,
+    item.tags,
+    item.favorite,
+    item.code,
+    item.codeType,
+    item.lookupSource,
+    item.photoIds,
   ],
-  photo: [...STAMP_FIELDS, "itemId", "width", "height", "remoteKey"],
-  reminder: [...STAMP_FIELDS, "itemId", "note", "fireAt", "done"],
+  photo: (photo) => [
+    photo.createdAt,
+    photo.updatedAt,
+    photo.deletedAt,
+    photo.edits,
+    photo.itemId,
+    photo.width,
+    photo.height,
+    photo.remoteKey,
+  ],
+  reminder: (reminder) => [
+    reminder.createdAt,
+    reminder.updatedAt,
+    reminder.deletedAt,
+    reminder.edits,
+    reminder.itemId,
+    reminder.note,
+    reminder.fireAt,
+    reminder.done,
+  ],
+};
+
+/** The field names in the same order. `keyof().enum` maps each name to itself. */
+const RECORD_FIELDS: Record<RecordKind, string[]> = {
+  item: VALUE_LISTERS.item(itemSchema.keyof().enum),
+  photo: VALUE_LISTERS.photo(photoSchema.keyof().enum),
+  reminder: VALUE_LISTERS.reminder(reminderSchema.keyof().enum),
 };
 
 function createTemplate(kind: RecordKind) {
@@ -56,9 +98,10 @@ export function encodeRecord<K extends RecordKind>(
   kind: K,
   record: Records[K] | Tombstone,
 ): string {
-  const values: Record<string, unknown> = record;
-  const fields = isTombstone(record) ? STAMP_FIELDS : RECORD_FIELDS[kind];
-  return JSON.stringify(fields.map((field) => values[field]));
+  const values = isTombstone(record)
+    ? STAMP_FIELDS.map((field) => record[field])
+    : VALUE_LISTERS[kind]<unknown>(record);
+  return JSON.stringify(values);
 }
 
 /** Returns `undefined` if `text` is corrupt. */

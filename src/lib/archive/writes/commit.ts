@@ -33,14 +33,14 @@ async function revertWrites(writes: ChunkWrite[]): Promise<ChunkWrite[]> {
 export async function commitRecords(
   tables: Tables,
   records: readonly StoredRecord[],
-  onApplied: (records: readonly StoredRecord[]) => void,
+  onApplied: () => void,
   progress?: Progress,
 ): Promise<void> {
   const yieldIfDue = createYielder();
   const writes = RECORD_KINDS.flatMap((kind) =>
     planWrites(tables, kind, records),
   );
-  const totalCount = writes.reduce((sum, each) => sum + each.records.length, 0);
+  const totalCount = writes.reduce((sum, each) => sum + each.recordCount, 0);
   let storedWrites: ChunkWrite[] = [];
   let storedCount = 0;
   try {
@@ -48,7 +48,7 @@ export async function commitRecords(
       await yieldIfDue();
       await write.writeToStorage();
       storedWrites.push(write);
-      storedCount += write.records.length;
+      storedCount += write.recordCount;
       progress?.(storedCount, totalCount);
     }
   } catch (error) {
@@ -57,8 +57,6 @@ export async function commitRecords(
   } finally {
     // Lowest chunk first, so that new rows are appended without gaps.
     for (const write of storedWrites.reverse()) write.applyToMemory();
-    if (storedWrites.length > 0) {
-      onApplied(storedWrites.flatMap((write) => write.records));
-    }
+    if (storedWrites.length > 0) onApplied();
   }
 }
