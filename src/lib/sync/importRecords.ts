@@ -8,17 +8,17 @@ import type {
 import type { KeyValueStore } from "@/services/types";
 import { protectImported } from "./imported";
 
-function createImportWrites(
+/** Returns undefined if the record's id is live. */
+function createImportWrite(
   records: RecordStore,
-  version: Version,
-): StoredRecord[] {
-  const { kind, record } = version;
+  { kind, record }: Version,
+): StoredRecord | undefined {
   const previous = records.getRecord(kind, record.id)?.record;
-  if (!previous) return [{ ...version, isDirty: true }];
-  if (previous.deletedAt === null) return [];
+  if (!previous) return { kind, record, isDirty: true } as StoredRecord;
+  if (previous.deletedAt === null) return undefined;
   const { updatedAt, edits } = records.createEditStamps(record.id, previous);
   const restoredRecord = { ...record, updatedAt, edits };
-  return [{ kind, record: restoredRecord, isDirty: true } as StoredRecord];
+  return { kind, record: restoredRecord, isDirty: true } as StoredRecord;
 }
 
 /**
@@ -34,12 +34,15 @@ export async function importRecords(
 ) {
   const ids = versions.map(({ record }) => record.id);
   await protectImported(storage, archive, ids);
-  let writes: StoredRecord[] = [];
+  const skippedIds = new Set<string>();
   const undo = await archive.records.putRecords(() => {
-    writes = versions.flatMap((version) =>
-      createImportWrites(archive.records, version),
-    );
+    const writes: StoredRecord[] = [];
+    for (const version of versions) {
+      const write = createImportWrite(archive.records, version);
+      if (write) writes.push(write);
+      else skippedIds.add(version.record.id);
+    }
     return writes;
   }, reportProgress);
-  return { storedIds: new Set(writes.map(({ record }) => record.id)), undo };
+  return { skippedIds, undo };
 }

@@ -44,17 +44,17 @@ export async function runImport(
       )
     : plan.rows;
   const items = rows.map((row) => row.item).filter((item) => item !== null);
-  const { storedIds, undo } = await storeItems(context, items, onProgress);
+  const { skippedIds, undo } = await storeItems(context, items, onProgress);
 
   const result: ImportResult = {
-    addedCount: storedIds.size,
+    addedCount: items.length - skippedIds.size,
     skipped: [],
     warnings: [],
     missingPhotoCount: 0,
     undo,
   };
   for (const row of rows) {
-    if (row.item && storedIds.has(row.item.id)) {
+    if (row.item && !skippedIds.has(row.item.id)) {
       result.warnings.push(...row.warnings);
       result.missingPhotoCount += row.missingPhotoCount;
     } else {

@@ -25,7 +25,7 @@ function copyDeletedVersion(archive: Archive, item: Item): StoredRecord[] {
   return [{ kind: "item", record: { ...deletedItem, id }, isDirty: true }];
 }
 
-/** Stores each of `items` whose id is not live. Returns the ids stored, and an undo for all of them. */
+/** Stores each of `items` whose id is not live. Returns the other ids, and an undo. */
 export async function storeItems(
   { archive, storage }: ImportContext,
   items: readonly Item[],

@@ -37,11 +37,23 @@ const VALUE_VALIDATORS: Partial<Record<Field, (value: string) => unknown>> = {
   condition: parseCondition,
 };
 
-function countValidSamples(table: Table, columnIndex: number, field: Field) {
+function countValidSamples(
+  table: Table,
+  columnIndex: number,
+  field: Field,
+  sampleSize = SAMPLE_SIZE,
+) {
   const isValid = VALUE_VALIDATORS[field];
-  if (!isValid) return SAMPLE_SIZE;
-  return getSampleValues(table, columnIndex, SAMPLE_SIZE).filter(isValid)
-    .length;
+  if (!isValid) return sampleSize;
+  return getSampleValues(table, columnIndex, sampleSize).filter(isValid).length;
+}
+
+/** Tries the first value alone, because a full sample scans every row of a column with few distinct values. */
+function hasValidSample(table: Table, columnIndex: number, field: Field) {
+  return (
+    countValidSamples(table, columnIndex, field, 1) > 0 ||
+    countValidSamples(table, columnIndex, field) > 0
+  );
 }
 
 function hasNativeLayout(table: Table): boolean {
@@ -50,7 +62,7 @@ function hasNativeLayout(table: Table): boolean {
   const exactFields = matches.map((match) => match?.rank === 0 && match.key);
   const isExport =
     exactFields.includes("codeType") &&
-    countValidSamples(table, exactFields.indexOf("id"), "id") > 0;
+    hasValidSample(table, exactFields.indexOf("id"), "id");
   const hasOnlyFieldNames =
     exactFields.includes("title") &&
     exactFields.includes("type") &&
@@ -63,23 +75,21 @@ function proposeColumn(
   columnIndex: number,
   isNativeLayout: boolean,
 ): ColumnMapping {
-  const matches = findHeaderMatches(table.headers[columnIndex] ?? "");
-  const [match] = matches
+  const [match] = findHeaderMatches(table.headers[columnIndex] ?? "")
     .filter(({ key }) => isNativeLayout || isAssignableField(key))
-    .map(({ key: field, rank }) => ({
-      field,
-      rank,
-      validCount: countValidSamples(table, columnIndex, field),
-    }))
     .filter(
-      ({ field, rank, validCount }) =>
-        validCount > 0 ||
+      ({ key: field, rank }) =>
         // A condition column may hold only grades.
         field === "condition" ||
-        (isNativeLayout && rank === 0 && field !== "id"),
+        (isNativeLayout && rank === 0 && field !== "id") ||
+        hasValidSample(table, columnIndex, field),
     )
-    .sort((a, b) => b.validCount - a.validCount);
-  return match ? { field: match.field, rank: match.rank } : OMITTED;
+    .sort(
+      (a, b) =>
+        countValidSamples(table, columnIndex, b.key) -
+        countValidSamples(table, columnIndex, a.key),
+    );
+  return match ? { field: match.key, rank: match.rank } : OMITTED;
 }
 
 /**

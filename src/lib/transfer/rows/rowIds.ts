@@ -13,19 +13,8 @@ function normalizeNumber(cell = ""): string {
   return DECIMAL_NUMBER.test(cell) ? `${Number(cell.replace(",", "."))}` : cell;
 }
 
-/** Hashing is half the cost of a plan on Hermes, and each edit of the mapping plans the same table again. */
-const hashersByTable = new WeakMap<Table, (text: string) => string>();
-
-function getHasher(table: Table) {
-  const encoder = new TextEncoder();
-  const hashText =
-    hashersByTable.get(table) ??
-    memoizeByKey((text: string) =>
-      createUuidV5(encoder.encode(text), NAMESPACE),
-    );
-  hashersByTable.set(table, hashText);
-  return hashText;
-}
+/** The id of each row's first occurrence. Hashing is slow, and each edit of the mapping plans the same table again. */
+const firstIdsByTable = new WeakMap<Table, (row: Row) => string>();
 
 /**
  * Returns a function that derives an id from a row's cells and its occurrence
@@ -39,14 +28,22 @@ export function createRowIdGenerator(table: Table): (row: Row) => string {
       columnIndex,
     }))
     .sort((a, b) => Number(a.term > b.term) - Number(a.term < b.term));
-  const occurrenceCounts = new Map<string, number>();
-  const hashText = getHasher(table);
-  return ({ cells }) => {
+  const encoder = new TextEncoder();
+
+  function hashRow({ cells }: Row, occurrence = 0): string {
     const content = columnOrder
       .map(({ columnIndex }) => normalizeNumber(cells[columnIndex]))
       .join("\t");
-    const occurrence = occurrenceCounts.get(content) ?? 0;
-    occurrenceCounts.set(content, occurrence + 1);
-    return hashText(`${occurrence}\t${content}`);
+    return createUuidV5(encoder.encode(`${occurrence}\t${content}`), NAMESPACE);
+  }
+
+  const getFirstId = firstIdsByTable.get(table) ?? memoizeByKey(hashRow);
+  firstIdsByTable.set(table, getFirstId);
+  const occurrenceCounts = new Map<string, number>();
+  return (row) => {
+    const firstId = getFirstId(row);
+    const occurrence = occurrenceCounts.get(firstId) ?? 0;
+    occurrenceCounts.set(firstId, occurrence + 1);
+    return occurrence === 0 ? firstId : hashRow(row, occurrence);
   };
 }

@@ -12,7 +12,7 @@ const INTEGER =
 
 const ISO_DATE_PREFIX = /^[12]\d{3}-\d\d-\d\d/;
 /** The format of an export, which `Date.parse` reads much faster than `parseISO`. */
-const UTC_TIMESTAMP = /^[\d-]{10}T\d\d:\d\d:\d\d\.\d{3}Z$/;
+const UTC_TIMESTAMP = /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
 function parseIntegerCell(cell: string, maximum: number) {
   const value = Number(INTEGER.exec(cell.normalize("NFKC"))?.[1]);
@@ -41,11 +41,13 @@ export function parseDateCell(cell: string, { valueNotation }: ColumnContext) {
   return result.ok ? result.date : undefined;
 }
 
+function parseIsoTimestamp(cell: string): number {
+  if (UTC_TIMESTAMP.test(cell)) return Date.parse(cell);
+  return ISO_DATE_PREFIX.test(cell) ? parseISO(cell).getTime() : NaN;
+}
+
 export function parseTimestamp(cell: string) {
-  if (!ISO_DATE_PREFIX.test(cell)) return undefined;
-  const timestamp = UTC_TIMESTAMP.test(cell)
-    ? Date.parse(cell)
-    : parseISO(cell).getTime();
+  const timestamp = parseIsoTimestamp(cell);
   return timestamp >= 0 ? timestamp : undefined;
 }
 
