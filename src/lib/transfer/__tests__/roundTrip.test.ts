@@ -23,6 +23,7 @@ const SPECIAL_FRAGMENTS = [
     "İı",
     "true",
     "n/a",
+    "#N/A",
     "May",
     "title",
     "Total",

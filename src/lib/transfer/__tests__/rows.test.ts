@@ -42,6 +42,38 @@ describe("a row is skipped", () => {
   });
 });
 
+describe("a formula error", () => {
+  it("as a title is kept and reported", async () => {
+    const { item, warnings } = await importRow({ title: "#YOK" });
+    expect(item.title).toBe("#YOK");
+    expect(warnings).toMatchObject([{ reason: "unknownValue", value: "#YOK" }]);
+  });
+
+  it("is left out of a title built from series and number", async () => {
+    const { items } = await importIntoEmptyArchive(
+      "Series,Issue\nSaga,#REF!\n",
+      { type: "comic" },
+    );
+    expect(items[0].title).toBe("Saga");
+  });
+
+  it("in an exported row is the user's own text", async () => {
+    const id = "79a9e198-f6c2-49f5-8c77-596bdc1e7a06";
+    const { item, warnings } = await importRow({
+      id,
+      title: "#N/A",
+      series: "#N/A",
+    });
+    expect(item).toMatchObject({ title: "#N/A", series: "#N/A", notes: null });
+    expect(warnings).toEqual([]);
+  });
+
+  it("is not confused with a hashtag", async () => {
+    const { item } = await importRow({ tags: "#WOW!" });
+    expect(item.tags).toEqual(["#WOW!"]);
+  });
+});
+
 it("names the row, column and value of a bad price in row 7", async () => {
   const { table, warnings } = await importIntoEmptyArchive(
     `title,type,purchasePrice\n${"Saga,comic,3\n".repeat(5)}Bone,comic,abc\n`,
@@ -65,6 +97,9 @@ it.each([
   ["status", "unknownValue", "sold"],
   ["favorite", "unknownValue", "maybe"],
   ["currency", "unknownValue", "doubloons"],
+  ["issueNumber", "unknownValue", "#DIV/0!"],
+  ["publisher", "unknownValue", "#N/A"],
+  ["code", "unknownValue", "#BAŞV!"],
   ["code", "lostDigits", "9.78606E+12"],
   ["series", "overLimit", "x".repeat(201)],
   ["tags", "overLimit", "x".repeat(31)],

@@ -20,7 +20,12 @@ import type { Row, Table } from "../table/types";
 import { PARSED_FIELDS, PARSER_FACTORIES } from "./cellParsers";
 import { groupColumnsByField, groupColumnsForType } from "./columnsByField";
 import { getDefaultStatus } from "./defaultStatus";
-import { formatNoteLine, normalizeItemNumber, normalizeLine } from "./text";
+import {
+  formatNoteLine,
+  isFormulaError,
+  normalizeItemNumber,
+  normalizeLine,
+} from "./text";
 import type {
   CellParser,
   ColumnContext,
@@ -100,7 +105,10 @@ function parseCells(row: Row, parsers: ColumnParser[], state: RowState) {
     const value = cells[columnIndex];
     if (!value || field === completedField) continue;
     if (!state.isExported && EMPTY_PLACEHOLDERS.includes(value)) continue;
-    const reason = parseCell(value, state);
+    const reason =
+      !state.isExported && isFormulaError(value)
+        ? "unknownValue"
+        : parseCell(value, state);
     if (reason === "empty") continue;
     if (reason) warnings.push({ reason, rowNumber, columnIndex, value });
     else if (!isMultiColumnField(field)) completedField = field;
@@ -178,9 +186,10 @@ export function createRowParser(options: RowParserOptions) {
     const series = findNonEmptyCell(row, columns.series);
     if (!series.value) return findNonEmptyCell(row, columns.title);
     const { value } = findNonEmptyCell(row, columns.number);
-    const number = EMPTY_PLACEHOLDERS.includes(value)
-      ? null
-      : normalizeItemNumber(value);
+    const number =
+      EMPTY_PLACEHOLDERS.includes(value) || isFormulaError(value)
+        ? null
+        : normalizeItemNumber(value);
     return {
       ...series,
       value: composeTitle(type, series.value, number, language),
@@ -208,6 +217,9 @@ export function createRowParser(options: RowParserOptions) {
     const { item, missingPhotoCount } = state;
     item.currency = state.currency ?? item.currency;
     item.title = normalizeLine(title.value, state);
+    if (!state.isExported && isFormulaError(item.title)) {
+      warnings.push({ reason: "unknownValue", rowNumber, ...title });
+    }
     if (item.title.length > ITEM_LIMITS.title) {
       item.title = truncateText(item.title, ITEM_LIMITS.title);
       warnings.push({ reason: "overLimit", rowNumber, ...title });

@@ -15,6 +15,14 @@ export function normalizeItemNumber(cell: string): string {
   return cell.replace(/^#\s*(?=\S)/, "").replace(/^(\d+)[.,]00?$/, "$1");
 }
 
+/** The result of a failed formula, in English and in Turkish. */
+const FORMULA_ERROR =
+  /^#(N\/A|YOK|(NAME|AD)\?|(DIV\/0|VALUE|REF|NUM|NULL|SPILL|ERROR|SAYI\/0|DEĞER|BAŞV|SAYI|BOŞ|TAŞMA)!)$/;
+
+export function isFormulaError(cell: string): boolean {
+  return cell[0] === "#" && FORMULA_ERROR.test(cell);
+}
+
 export function formatNoteLine(header: string | undefined, value: string) {
   return header ? `${header}: ${value}` : value;
 }
