@@ -1,4 +1,5 @@
 import type { Item, RecordKind, Records, Stamps, Tombstone } from "../records";
+import { compareKeys } from "../text";
 
 /** One state of one record. */
 export type Version<K extends RecordKind = RecordKind> = {
@@ -45,6 +46,5 @@ export function compareVersions(a: Stamps, b: Stamps): number {
   if (a === b) return 0;
   const order = a.updatedAt - b.updatedAt || tieRank(a) - tieRank(b);
   if (order !== 0) return order;
-  const [left, right] = [fingerprint(a), fingerprint(b)];
-  return Number(left > right) - Number(left < right);
+  return compareKeys(fingerprint(a), fingerprint(b));
 }

@@ -22,7 +22,7 @@ const STRING_FORMULA = /^="([^"]*)"$/;
 
 /** Ignores leading apostrophes, so that escaping stays reversible for text that has its own. */
 function isEscapeRequired(text: string): boolean {
-  const content = text[0] === "'" ? text.replace(/^'+/, "") : text;
+  const content = text.replace(/^'+/, "");
   return (
     (NUMBER_OR_DATE.test(content) && !SHORT_INTEGER.test(content)) ||
     FORMULA.test(content) ||
@@ -39,7 +39,7 @@ export function escapeCell(text: string): string {
 /** Reverses `escapeCell`, and unwraps the `="045"` that other apps write for the same purpose. */
 export function unescapeCell(cell: string): string {
   if (cell[0] === "=") return cell.replace(STRING_FORMULA, "$1").trim();
-  const hasPrefix = cell[0] === "'" && isEscapeRequired(cell.slice(1));
+  const hasPrefix = cell[0] === "'" && isEscapeRequired(cell);
   const text = hasPrefix ? cell.slice(1) : cell;
   return text.includes("'") ? text.replace(ESCAPED_INNER_FORMULA, "$1") : text;
 }

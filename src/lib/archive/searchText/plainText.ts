@@ -1,3 +1,4 @@
+import { createLazy } from "@rafta/core/memoize";
 import { fold } from "@rafta/core/text";
 import { COMPOUND_SEPARATOR, markWordStart } from "./words";
 
@@ -36,8 +37,10 @@ function createSpelling(character: string): Spelling | null {
 }
 
 /** Indexed by character code, up to the end of Latin Extended-A. Null for a separator. */
-const SPELLINGS = Array.from({ length: 0x180 }, (_, charCode) =>
-  createSpelling(String.fromCharCode(charCode)),
+const getSpellings = createLazy(() =>
+  Array.from({ length: 0x180 }, (_, charCode) =>
+    createSpelling(String.fromCharCode(charCode)),
+  ),
 );
 
 export function isPlainText(text: string): boolean {
@@ -46,20 +49,21 @@ export function isPlainText(text: string): boolean {
 
 /** The marked words of `plainTexts`, concatenated. Repeats of a word with an exact key are omitted. */
 export function markPlainWords(plainTexts: readonly string[]): string {
+  const spellings = getSpellings();
   const charCodes: number[] = [];
   const usedKeys: number[] = [];
   let codeCount = 0;
   for (const text of plainTexts) {
     const { length } = text;
     for (let index = 0; index < length; index++) {
-      const initial = SPELLINGS[text.charCodeAt(index)];
+      const initial = spellings[text.charCodeAt(index)];
       if (!initial) continue;
 
       const wordStart = codeCount;
       let key = initial.keyDigit;
       for (const code of initial.initialCodes) charCodes[codeCount++] = code;
       while (++index < length) {
-        const spelling = SPELLINGS[text.charCodeAt(index)];
+        const spelling = spellings[text.charCodeAt(index)];
         if (!spelling) break;
         charCodes[codeCount++] = spelling.innerCode;
         key = key * KEY_RADIX + spelling.keyDigit;

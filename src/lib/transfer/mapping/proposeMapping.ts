@@ -1,6 +1,10 @@
 import { isPriceField } from "@rafta/core/item";
 import { validate as isUuid } from "uuid";
-import { getSampleValues, listNonEmptyColumns } from "../table/columns";
+import {
+  getSampleValues,
+  hasMatchingValue,
+  listNonEmptyColumns,
+} from "../table/columns";
 import type { Table } from "../table/types";
 import {
   hasField,
@@ -37,23 +41,16 @@ const VALUE_VALIDATORS: Partial<Record<Field, (value: string) => unknown>> = {
   condition: parseCondition,
 };
 
-function countValidSamples(
-  table: Table,
-  columnIndex: number,
-  field: Field,
-  sampleSize = SAMPLE_SIZE,
-) {
+function countValidSamples(table: Table, columnIndex: number, field: Field) {
   const isValid = VALUE_VALIDATORS[field];
-  if (!isValid) return sampleSize;
-  return getSampleValues(table, columnIndex, sampleSize).filter(isValid).length;
+  if (!isValid) return SAMPLE_SIZE;
+  return getSampleValues(table, columnIndex, SAMPLE_SIZE).filter(isValid)
+    .length;
 }
 
-/** Tries the first value alone, because a full sample scans every row of a column with few distinct values. */
 function hasValidSample(table: Table, columnIndex: number, field: Field) {
-  return (
-    countValidSamples(table, columnIndex, field, 1) > 0 ||
-    countValidSamples(table, columnIndex, field) > 0
-  );
+  const isValid = VALUE_VALIDATORS[field];
+  return !isValid || hasMatchingValue(table, columnIndex, isValid, SAMPLE_SIZE);
 }
 
 function hasNativeLayout(table: Table): boolean {

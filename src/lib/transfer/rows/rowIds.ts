@@ -1,4 +1,5 @@
 import { memoizeByKey } from "@rafta/core/memoize";
+import { compareKeys } from "@rafta/core/text";
 import { parse as parseUuid, v5 as createUuidV5 } from "uuid";
 import { normalizeTerm } from "../mapping/vocabulary";
 import type { Row, Table } from "../table/types";
@@ -13,8 +14,8 @@ function normalizeNumber(cell = ""): string {
   return DECIMAL_NUMBER.test(cell) ? `${Number(cell.replace(",", "."))}` : cell;
 }
 
-/** The id of each row's first occurrence. Hashing is slow, and each edit of the mapping plans the same table again. */
-const firstIdsByTable = new WeakMap<Table, (row: Row) => string>();
+/** Per row content, its ids by occurrence. Hashing is slow, and each edit of the mapping plans the same table again. */
+const idCachesByTable = new WeakMap<Table, (content: string) => string[]>();
 
 /**
  * Returns a function that derives an id from a row's cells and its occurrence
@@ -27,23 +28,21 @@ export function createRowIdGenerator(table: Table): (row: Row) => string {
       term: normalizeTerm(header),
       columnIndex,
     }))
-    .sort((a, b) => Number(a.term > b.term) - Number(a.term < b.term));
+    .sort((a, b) => compareKeys(a.term, b.term));
   const encoder = new TextEncoder();
-
-  function hashRow({ cells }: Row, occurrence = 0): string {
+  const getCachedIds =
+    idCachesByTable.get(table) ?? memoizeByKey<string, string[]>(() => []);
+  idCachesByTable.set(table, getCachedIds);
+  const occurrenceCounts = new Map<string, number>();
+  return ({ cells }) => {
     const content = columnOrder
       .map(({ columnIndex }) => normalizeNumber(cells[columnIndex]))
       .join("\t");
-    return createUuidV5(encoder.encode(`${occurrence}\t${content}`), NAMESPACE);
-  }
-
-  const getFirstId = firstIdsByTable.get(table) ?? memoizeByKey(hashRow);
-  firstIdsByTable.set(table, getFirstId);
-  const occurrenceCounts = new Map<string, number>();
-  return (row) => {
-    const firstId = getFirstId(row);
-    const occurrence = occurrenceCounts.get(firstId) ?? 0;
-    occurrenceCounts.set(firstId, occurrence + 1);
-    return occurrence === 0 ? firstId : hashRow(row, occurrence);
+    const occurrence = occurrenceCounts.get(content) ?? 0;
+    occurrenceCounts.set(content, occurrence + 1);
+    return (getCachedIds(content)[occurrence] ??= createUuidV5(
+      encoder.encode(`${occurrence}\t${content}`),
+      NAMESPACE,
+    ));
   };
 }

@@ -1,18 +1,40 @@
 import type { Table } from "./types";
 
-/** The first `limit` distinct non-empty values of a column. */
+/** Yields the first `limit` distinct non-empty values of a column. */
+function* iterateDistinctValues(
+  table: Table,
+  columnIndex: number,
+  limit: number,
+) {
+  const seenValues = new Set<string>();
+  for (const { cells } of table.rows) {
+    const cell = cells[columnIndex];
+    if (!cell || seenValues.has(cell)) continue;
+    yield cell;
+    seenValues.add(cell);
+    if (seenValues.size === limit) return;
+  }
+}
+
 export function getSampleValues(
   table: Table,
   columnIndex: number,
   limit: number,
 ): string[] {
-  const values = new Set<string>();
-  for (const { cells } of table.rows) {
-    const cell = cells[columnIndex];
-    if (cell) values.add(cell);
-    if (values.size === limit) break;
+  return [...iterateDistinctValues(table, columnIndex, limit)];
+}
+
+/** Whether one of a column's first `limit` distinct values satisfies `isMatch`. Reads no row past the match. */
+export function hasMatchingValue(
+  table: Table,
+  columnIndex: number,
+  isMatch: (value: string) => unknown,
+  limit = Infinity,
+): boolean {
+  for (const value of iterateDistinctValues(table, columnIndex, limit)) {
+    if (isMatch(value)) return true;
   }
-  return [...values];
+  return false;
 }
 
 export function listNonEmptyColumns(table: Table): number[] {
